@@ -1,0 +1,4 @@
+export * from './format';
+export * from './inputText';
+export * from './parse';
+export * from './rounding';
