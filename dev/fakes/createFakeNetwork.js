@@ -1,0 +1,8 @@
+export const createFakeNetwork = () => {
+  const network = {
+    isConnected: true,
+
+    isOnline: async () => network.isConnected,
+  };
+  return network;
+};

@@ -1,0 +1,10 @@
+export const createFakeSplash = () => {
+  const splash = {
+    isVisible: true,
+
+    hide: async () => {
+      splash.isVisible = false;
+    },
+  };
+  return splash;
+};
