@@ -1,0 +1,40 @@
+import {createSlices} from '~redux/store/createSlices';
+import {dataReplaced, loadFailed, loadSucceeded, selectStorageStatus} from './storageSlice';
+
+/** Loads once, or again after a failure. Resolves to whether the data is loaded. */
+export const loadStoredData =
+  () =>
+  async (dispatch, getState, {persistence}) => {
+    if (selectStorageStatus(getState()).isLoaded) {
+      return true;
+    }
+    try {
+      dispatch(loadSucceeded(await persistence.load()));
+      return true;
+    } catch (error) {
+      dispatch(loadFailed(error.code === 'newer_format' ? 'newer_format' : 'unreadable'));
+      return false;
+    }
+  };
+
+/** Continues without the data that failed to load, and leaves its rows in storage for good. */
+export const startWithEmptyData =
+  () =>
+  async (dispatch, getState, {persistence}) => {
+    dispatch(loadSucceeded(await persistence.startEmpty()));
+  };
+
+/** Resolves once every edit so far is in storage, and rejects if the write fails. */
+export const flushStorage =
+  () =>
+  (dispatch, getState, {persistence}) =>
+    persistence.flush();
+
+/**
+ * Replaces {profile, settings, bids: Bid[]}, and the `backup` slice if given, in storage and then
+ * in the state. All or nothing: when it rejects, both still hold the previous data.
+ */
+export const replaceStoredData =
+  data =>
+  (dispatch, getState, {persistence}) =>
+    persistence.replace(createSlices(data), () => dispatch(dataReplaced(data)));

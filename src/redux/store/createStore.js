@@ -1,0 +1,29 @@
+import {configureStore} from '@reduxjs/toolkit';
+import {FLUSH, PERSIST, REHYDRATE, persistReducer} from 'redux-persist';
+import {dataReplaced} from '~redux/reducers/storageSlice';
+import {createPersistence} from './createPersistence';
+import rootReducer from './rootReducer';
+
+// These checks walk the state on every action, which is too slow for thousands of bids. The rest
+// of the state is small, and only a pause of the whole process would exceed the default warnAfter.
+const DEVELOPMENT_CHECK_OPTIONS = {ignoredPaths: ['bids'], warnAfter: 1000};
+
+/** The store reads and writes no storage until `loadStoredData` is dispatched. */
+export const createStore = services => {
+  const persistence = createPersistence(services.storage, () => store);
+
+  const store = configureStore({
+    reducer: persistReducer(persistence.config, rootReducer),
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: {...services, persistence}},
+        immutableCheck: DEVELOPMENT_CHECK_OPTIONS,
+        serializableCheck: {
+          ...DEVELOPMENT_CHECK_OPTIONS,
+          // The first two carry functions, and the others every bid.
+          ignoredActions: [FLUSH, PERSIST, REHYDRATE, dataReplaced.type],
+        },
+      }),
+  });
+  return store;
+};
