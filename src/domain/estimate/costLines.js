@@ -1,0 +1,69 @@
+// A cost line is {category, key, quantity, unitPriceCents, totalCents}; that of a line item also
+// has its `name` and `unit`. Sent bids store their lines, so a category or key is never renamed.
+import {isLess, roundHalfUp} from '../numbers';
+import {TASK_KEYS} from '../schemas/rates';
+import {ADD_ON_KINDS} from '../schemas/values';
+import {DESCENDING_BAR_SIZES} from './rebar';
+
+/** In display order. */
+export const COST_CATEGORIES = [
+  'concrete',
+  'rebar',
+  'forms',
+  'labor',
+  'tearOut',
+  'sitePrep',
+  'addOns',
+  'lineItems',
+];
+
+const createLine = (category, key, quantity, unitPriceCents) => ({
+  category,
+  key,
+  quantity,
+  unitPriceCents,
+  totalCents: roundHalfUp(quantity * unitPriceCents),
+});
+
+const countShortLoads = ({concreteOrderYd}, {shortLoadThresholdYd}) =>
+  concreteOrderYd > 0 && isLess(concreteOrderYd, shortLoadThresholdYd) ? 1 : 0;
+
+export const buildCostLines = ({quantities, laborHoursByTask, lineItems, rates}) =>
+  [
+    createLine('concrete', 'readyMix', quantities.concreteOrderYd, rates.concretePerYdCents),
+    createLine(
+      'concrete',
+      'shortLoad',
+      countShortLoads(quantities, rates),
+      rates.shortLoadFeeCents,
+    ),
+    createLine('concrete', 'fiber', quantities.fiberYd, rates.fiberPerYdCents),
+    ...DESCENDING_BAR_SIZES.map(size =>
+      createLine(
+        'rebar',
+        size,
+        quantities.stickCountByBarSize[size],
+        rates.rebarPerStickCents[size],
+      ),
+    ),
+    createLine('rebar', 'mesh', quantities.meshSheetCount, rates.meshPerSheetCents),
+    createLine('forms', 'edgeForms', quantities.formsFt, rates.formsPerFtCents),
+    createLine('forms', 'faceForms', quantities.faceFormsSqft, rates.faceFormsPerSqftCents),
+    ...TASK_KEYS.map(task =>
+      createLine('labor', task, laborHoursByTask[task], rates.laborPerHourCents),
+    ),
+    createLine('tearOut', 'haulAndDump', quantities.tearOutSqft, rates.tearOutPerSqftCents),
+    createLine('sitePrep', 'base', quantities.baseTons, rates.basePerTonCents),
+    createLine('sitePrep', 'soilHaul', quantities.soilYd, rates.soilHaulPerYdCents),
+    ...ADD_ON_KINDS.map(kind =>
+      createLine('addOns', kind, quantities.areaSqftByAddOn[kind], rates.addOnPerSqftCents[kind]),
+    ),
+    ...lineItems.map(({name, unit, quantity, unitCostCents}) => ({
+      ...createLine('lineItems', 'lineItem', quantity, unitCostCents),
+      name,
+      unit,
+    })),
+  ].filter(line => line.quantity > 0);
+
+export const getCategoryLines = (costLines, category) =>
+  costLines.filter(line => line.category === category);
