@@ -1,6 +1,5 @@
 export const INCHES_PER_FOOT = 12;
-
-const CUBIC_FEET_PER_YARD = 27;
+export const CUBIC_FEET_PER_YARD = 27;
 
 export const convertInchesToFeet = lengthIn => lengthIn / INCHES_PER_FOOT;
 
