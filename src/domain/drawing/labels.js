@@ -1,0 +1,49 @@
+// Sizes text without a renderer, from upper bounds of the glyph widths of Poppins SemiBold.
+import {sumBy} from '../estimate/collections';
+
+const FONT_SIZE_PX = 12;
+const LINE_HEIGHT_PX = 15;
+// From the middle of a line down to its baseline.
+const BASELINE_OFFSET_PX = 4.25;
+// Beside the figure, longer text is split into one word a line.
+const MAX_SIDE_LINE_PX = 52;
+
+const NARROW_GLYPHS = ` '.,il`;
+const MEDIUM_GLYPHS = '"°²1frt';
+
+const getGlyphWidthEm = glyph => {
+  if (NARROW_GLYPHS.includes(glyph)) {
+    return 0.3;
+  }
+  return MEDIUM_GLYPHS.includes(glyph) ? 0.46 : 0.68;
+};
+
+export const estimateTextWidth = text => sumBy([...text], getGlyphWidthEm) * FONT_SIZE_PX;
+
+export const isHorizontal = ({side}) => side === 'top' || side === 'bottom';
+
+const splitLines = dimension => {
+  const {text, caption} = dimension;
+  const captions = caption ? [caption] : [];
+  if (isHorizontal(dimension)) {
+    return [[text, ...captions].join(' ')];
+  }
+  return [...(estimateTextWidth(text) > MAX_SIDE_LINE_PX ? text.split(' ') : [text]), ...captions];
+};
+
+export const measureTextBlock = dimension => {
+  const lines = splitLines(dimension);
+  return {
+    lines,
+    width: Math.max(...lines.map(estimateTextWidth)),
+    height: lines.length * LINE_HEIGHT_PX,
+  };
+};
+
+export const positionLabels = ({lines, height}, [centerX, centerY]) =>
+  lines.map((text, index) => ({
+    text,
+    x: Math.round(centerX),
+    y: Math.round(centerY - height / 2 + (index + 0.5) * LINE_HEIGHT_PX + BASELINE_OFFSET_PX),
+    fontSize: FONT_SIZE_PX,
+  }));
