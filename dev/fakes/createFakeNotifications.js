@@ -77,12 +77,18 @@ export const createFakeNotifications = () => {
     /** Delivers `{type: 'open' | 'snooze', bidId}` as while the app is on screen. */
     emitForegroundEvent: event => listeners.forEach(listener => listener(event)),
 
-    /** Delivers the event as while the app is closed. A phone may kill it once this resolves. */
+    /**
+     * Delivers the event as while the app is off screen. A Snooze goes to the background handler,
+     * after which a phone may kill the app. A tap goes to the listeners, or launches the app.
+     */
     emitBackgroundEvent: async event => {
-      if (!backgroundHandler) {
-        throw new Error('setBackgroundHandler has not been called.');
+      if (event.type === 'snooze') {
+        await backgroundHandler(event);
+      } else if (listeners.size > 0) {
+        notifications.emitForegroundEvent(event);
+      } else {
+        notifications.initialEvent = event;
       }
-      await backgroundHandler(event);
     },
   };
   return notifications;
