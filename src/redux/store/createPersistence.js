@@ -3,6 +3,9 @@ import {writeFailed, writeSucceeded} from '~redux/reducers/storageSlice';
 import {createStorageEngine} from './createStorageEngine';
 import {STORED_SLICE_NAMES} from './rowFormat';
 
+const selectStoredSlices = state =>
+  Object.fromEntries(STORED_SLICE_NAMES.map(name => [name, state[name]]));
+
 /**
  * Connects redux-persist to the storage engine. After a failed or slow read, redux-persist writes
  * the initial state over the stored data, so it starts only once the engine holds the data.
@@ -11,6 +14,7 @@ export const createPersistence = (storage, getStore) => {
   const engine = createStorageEngine(storage);
   let persistor = null;
   let rehydration = null;
+  let pendingLoad = null;
 
   const saveChanges = async () => {
     try {
@@ -23,12 +27,12 @@ export const createPersistence = (storage, getStore) => {
   };
 
   const startPersistor = async openEngine => {
-    const result = await openEngine(getStore().getState());
+    await openEngine(selectStoredSlices(getStore().getState()));
     rehydration ??= new Promise(resolve => {
       persistor = persistStore(getStore(), null, resolve);
     });
     await rehydration;
-    return result;
+    return {unreadableBidCount: engine.getUnreadableBidCount()};
   };
 
   return {
@@ -49,7 +53,12 @@ export const createPersistence = (storage, getStore) => {
         },
       },
     },
-    load: () => startPersistor(engine.load),
+    load: () => {
+      pendingLoad ??= startPersistor(engine.load).finally(() => {
+        pendingLoad = null;
+      });
+      return pendingLoad;
+    },
     startEmpty: () => startPersistor(engine.startEmpty),
     replace: engine.replace,
     flush: () => {

@@ -7,16 +7,16 @@ import {writeNewGeneration, writeRows} from './writeGeneration';
 
 const TIMEOUT_MS = 20_000;
 
-const rejectOnTimeout = (promise, operationName) =>
+const rejectOnTimeout = promise =>
   new Promise((resolve, reject) => {
     const timer = setTimeout(
-      () => reject(new Error(`Storage ${operationName} timed out after ${TIMEOUT_MS} ms`)),
+      () => reject(new Error(`Storage operation timed out after ${TIMEOUT_MS} ms`)),
       TIMEOUT_MS,
     );
     promise.finally(() => clearTimeout(timer)).then(resolve, reject);
   });
 
-/** Owns the rows that docs/data-format.md describes, and runs one operation on them at a time. */
+/** Owns the rows that docs/data-format.md describes, and runs one write at a time. */
 export const createStorageEngine = (storage, migrate = migrateData) => {
   // Both are null until `load` or `startEmpty` succeeds.
   let generation = null;
@@ -43,11 +43,7 @@ export const createStorageEngine = (storage, migrate = migrateData) => {
     slices = newSlices;
   };
 
-  const openStoredData = async initialSlices => {
-    const stored = await rejectOnTimeout(readActiveGeneration(storage, initialSlices), 'read');
-    if (!stored) {
-      return openNewGeneration(initialSlices);
-    }
+  const openStoredData = async stored => {
     const data = migrate(stored.data);
     const storedSlices = {...stored.cacheSlices, ...createSlices(data)};
     unreadableBidCount = stored.unreadableBidCount;
@@ -67,13 +63,15 @@ export const createStorageEngine = (storage, migrate = migrateData) => {
     await openNewGeneration(initialSlices);
   };
 
-  const openOnce = (openData, initialSlices) =>
-    enqueue(async () => {
-      if (generation === null) {
-        await openData(initialSlices);
-      }
-      return {unreadableBidCount};
-    });
+  const openOnce = openData => enqueue(() => generation === null && openData());
+
+  // The read is outside the queue, so one that hangs does not block the next attempt.
+  const load = async initialSlices => {
+    if (generation === null) {
+      const stored = await readActiveGeneration(storage, initialSlices);
+      await openOnce(() => (stored ? openStoredData(stored) : openNewGeneration(initialSlices)));
+    }
+  };
 
   const writePendingRows = async () => {
     const rowNames = [...pendingRowNames];
@@ -101,12 +99,13 @@ export const createStorageEngine = (storage, migrate = migrateData) => {
   };
 
   return {
-    load: initialSlices => openOnce(openStoredData, initialSlices),
-    startEmpty: initialSlices => openOnce(openEmptyData, initialSlices),
+    load: initialSlices => rejectOnTimeout(load(initialSlices)),
+    startEmpty: initialSlices => rejectOnTimeout(openOnce(() => openEmptyData(initialSlices))),
+    getUnreadableBidCount: () => unreadableBidCount,
     getSlices: () => slices,
     setSlices,
     // A write that times out keeps its position in the queue, so it cannot overwrite a later one.
-    save: () => rejectOnTimeout(enqueue(writePendingRows), 'write'),
+    save: () => rejectOnTimeout(enqueue(writePendingRows)),
     replace: (replacement, onReplaced) => enqueue(() => replaceSlices(replacement, onReplaced)),
   };
 };

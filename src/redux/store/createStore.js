@@ -6,7 +6,7 @@ import rootReducer from './rootReducer';
 
 // These checks walk the state on every action, which is too slow for thousands of bids. The rest
 // of the state is small, and only a pause of the whole process would exceed the default warnAfter.
-const DEVELOPMENT_CHECK_OPTIONS = {ignoredPaths: ['bids'], warnAfter: 1000};
+const DEVELOPMENT_CHECK_OPTIONS = {ignoredPaths: ['bids', 'backup.lastBackup'], warnAfter: 1000};
 
 /** The store reads and writes no storage until `loadStoredData` is dispatched. */
 export const createStore = services => {

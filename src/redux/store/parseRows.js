@@ -14,7 +14,8 @@ const isBid = value =>
   typeof value.createdAt === 'string' &&
   typeof value.customer?.name === 'string' &&
   Array.isArray(value.sections) &&
-  Array.isArray(value.lineItems);
+  Array.isArray(value.lineItems) &&
+  (value.status === 'draft' || (isObject(value.totals) && isObject(value.settingsSnapshot)));
 
 /** Returns undefined for a row that is missing or is not JSON. */
 const parseJson = text => {

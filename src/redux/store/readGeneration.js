@@ -15,18 +15,24 @@ import {
   splitIntoBatches,
 } from './storageKeys';
 
-const readNamedRows = async (storage, generation, rowNames) => {
-  const rows = await storage.getMany(rowNames.map(name => createKey(generation, name)));
-  return Object.fromEntries(rowNames.map(name => [name, rows[createKey(generation, name)]]));
+/** Omits each row that the database cannot return. */
+const readAvailableRows = async (storage, keys) => {
+  try {
+    return await storage.getMany(keys);
+  } catch {
+    // One such row rejects its whole batch.
+    const rows = {};
+    for (const key of keys) {
+      Object.assign(rows, await storage.getMany([key]).catch(() => ({})));
+    }
+    return rows;
+  }
 };
 
-/** Omits each row whose read is rejected. */
-const readRowsIndividually = async (storage, keys) => {
-  const rows = {};
-  for (const key of keys) {
-    Object.assign(rows, await storage.getMany([key]).catch(() => ({})));
-  }
-  return rows;
+const readManifest = async (storage, generation) => {
+  const key = createKey(generation, MANIFEST_ROW_NAME);
+  const rows = await storage.getMany([key]);
+  return parseManifestRow(rows[key]);
 };
 
 const readBids = async (storage, generation, keys) => {
@@ -34,12 +40,17 @@ const readBids = async (storage, generation, keys) => {
   const bidKeys = keys.filter(key => key.startsWith(keyPrefix));
   const bids = [];
   for (const batch of splitIntoBatches(bidKeys)) {
-    // One row that the database cannot return rejects its whole batch.
-    const rows = await storage.getMany(batch).catch(() => readRowsIndividually(storage, batch));
+    const rows = await readAvailableRows(storage, batch);
     const parsedBids = batch.map(key => parseBidRow(rows[key], key.slice(keyPrefix.length)));
     bids.push(...parsedBids.filter(Boolean));
   }
   return {bids, unreadableBidCount: bidKeys.length - bids.length};
+};
+
+const readFixedRows = async (storage, generation) => {
+  const keys = FIXED_ROW_NAMES.map(name => createKey(generation, name));
+  const rows = await readAvailableRows(storage, keys);
+  return Object.fromEntries(FIXED_ROW_NAMES.map((name, index) => [name, rows[keys[index]]]));
 };
 
 /** Never writes. Resolves to null on a first launch, and rejects if a required row is unreadable. */
@@ -50,14 +61,13 @@ export const readActiveGeneration = async (storage, initialSlices) => {
   }
 
   const generation = findActiveGeneration(keys);
-  const manifestRows = await readNamedRows(storage, generation, [MANIFEST_ROW_NAME]);
-  const {formatVersion, lastPreservedGeneration} = parseManifestRow(manifestRows.manifest);
+  const {formatVersion, lastPreservedGeneration} = await readManifest(storage, generation);
   // The other rows of a newer format could be mistaken for corrupt ones.
   assertSupportedFormat(formatVersion);
 
   const {bids, unreadableBidCount} = await readBids(storage, generation, keys);
-  // Read last, so that a database that stops responding fails the load instead of hiding bids.
-  const rows = await readNamedRows(storage, generation, FIXED_ROW_NAMES);
+  // Read last, so that a database that starts failing fails the load instead of hiding bids.
+  const rows = await readFixedRows(storage, generation);
 
   return {
     generation,

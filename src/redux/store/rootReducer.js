@@ -1,5 +1,6 @@
 import {combineReducers} from '@reduxjs/toolkit';
 import backup from '~redux/reducers/backupSlice';
+import backupTransfer from '~redux/reducers/backupTransferSlice';
 import bids from '~redux/reducers/bidsSlice';
 import profile from '~redux/reducers/companySlice';
 import entitlement from '~redux/reducers/entitlementSlice';
@@ -7,7 +8,7 @@ import settings from '~redux/reducers/settingsSlice';
 import storage, {dataReplaced} from '~redux/reducers/storageSlice';
 import {createSlices} from './createSlices';
 
-const combinedReducer = combineReducers({profile, settings, bids, entitlement, backup, storage});
+const combinedReducer = combineReducers({profile, settings, bids, entitlement, backup, backupTransfer, storage});
 
 const rootReducer = (state, action) => {
   if (dataReplaced.match(action)) {
