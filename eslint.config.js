@@ -115,7 +115,7 @@ module.exports = [
     },
   },
   {
-    files: ['*.config.js', 'bench/**', 'dev/**', 'e2e/**', ...TEST_FILES],
+    files: ['*.config.js', 'bench/**', 'dev/**', 'e2e/**', 'scripts/**', ...TEST_FILES],
     languageOptions: {globals: globals.node},
   },
   {files: ['dev/preview/**', 'e2e/**'], languageOptions: {globals: globals.browser}},
