@@ -1,5 +1,5 @@
 import {randomBytes} from 'node:crypto';
-import {eq, lte} from 'drizzle-orm';
+import {eq, lte, sql} from 'drizzle-orm';
 import {tokens} from '../db/schema.js';
 import {addMilliseconds, DAY_MS, MINUTE_MS} from '../durations.js';
 import {ApiError} from '../errors.js';
@@ -16,22 +16,34 @@ export const issueToken = async (tx, userId, now) => {
   return token;
 };
 
-/** Resolves an Authorization header to `{userId, tokenHash}` and extends the token's lifetime. */
-export const authenticateToken = async (db, authorization = '') => {
+const parseBearerToken = (authorization = '') => {
   const token = authorization.match(/^Bearer +(\S+)$/i)?.[1];
   if (!token) {
     throw new ApiError('unauthorized', 'Authorization header must hold a Bearer token');
   }
-  const now = new Date();
-  const tokenHash = computeSha256(token);
-  const [row] = await db.select().from(tokens).where(eq(tokens.tokenHash, tokenHash));
-  if (!row || now - row.lastUsedAt >= TOKEN_LIFETIME_MS) {
-    throw new ApiError('unauthorized', 'Bearer token is unknown, revoked or expired');
-  }
-  if (now - row.lastUsedAt >= LAST_USED_RESOLUTION_MS) {
-    await db.update(tokens).set({lastUsedAt: now}).where(eq(tokens.tokenHash, tokenHash));
-  }
-  return {userId: row.userId, tokenHash};
+  return token;
+};
+
+/** Returns a function that resolves a request to `{userId, tokenHash}` and extends its token. */
+export const createAuthenticator = db => {
+  const tokenQuery = db
+    .select()
+    .from(tokens)
+    .where(eq(tokens.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('find_token');
+
+  return async req => {
+    const now = new Date();
+    const tokenHash = computeSha256(parseBearerToken(req.headers.authorization));
+    const [row] = await tokenQuery.execute({tokenHash});
+    if (!row || now - row.lastUsedAt >= TOKEN_LIFETIME_MS) {
+      throw new ApiError('unauthorized', 'Bearer token is unknown, revoked or expired');
+    }
+    if (now - row.lastUsedAt >= LAST_USED_RESOLUTION_MS) {
+      await db.update(tokens).set({lastUsedAt: now}).where(eq(tokens.tokenHash, tokenHash));
+    }
+    return {userId: row.userId, tokenHash};
+  };
 };
 
 export const revokeToken = (db, tokenHash) =>

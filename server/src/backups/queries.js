@@ -38,11 +38,12 @@ export const listBackups = (db, userId) =>
     .where(eq(backups.userId, userId))
     .orderBy(desc(backups.sequenceNumber));
 
-/** Returns JSON text, so that a download neither parses nor serializes the payload. */
-export const findPayloadJson = async (db, userId, backupId) => {
-  const [backup] = await db
+/** Selects JSON text, so that a download neither parses nor serializes the payload. */
+export const preparePayloadQuery = db =>
+  db
     .select({payloadJson: sql`${backups.payload}::text`})
     .from(backups)
-    .where(and(eq(backups.id, backupId), eq(backups.userId, userId)));
-  return backup?.payloadJson;
-};
+    .where(
+      and(eq(backups.id, sql.placeholder('id')), eq(backups.userId, sql.placeholder('userId'))),
+    )
+    .prepare('find_payload');

@@ -1,7 +1,7 @@
 import {Router} from 'express';
 import {ApiError} from '../errors.js';
 import {parseLogoHash} from '../media/logoUrl.js';
-import {findPayloadJson, insertBackup, listBackups} from './queries.js';
+import {insertBackup, listBackups, preparePayloadQuery} from './queries.js';
 
 const buildBackupRow = ({appVersion, ...payload}) => ({
   appVersion,
@@ -12,6 +12,7 @@ const buildBackupRow = ({appVersion, ...payload}) => ({
 
 export const createBackupsRouter = ({db}) => {
   const router = Router();
+  const payloadQuery = preparePayloadQuery(db);
 
   router.post('/backups', async (req, res) => {
     const row = buildBackupRow(req.body);
@@ -25,11 +26,11 @@ export const createBackupsRouter = ({db}) => {
   });
 
   router.get('/backups/:id', async (req, res) => {
-    const payloadJson = await findPayloadJson(db, req.auth.userId, req.params.id);
-    if (!payloadJson) {
+    const [backup] = await payloadQuery.execute({id: req.params.id, userId: req.auth.userId});
+    if (!backup) {
       throw new ApiError('not_found', `No backup with id ${req.params.id}`);
     }
-    res.type('json').send(payloadJson);
+    res.type('json').send(backup.payloadJson);
   });
 
   return router;

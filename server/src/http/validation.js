@@ -1,7 +1,7 @@
 import {fileURLToPath} from 'node:url';
 import {Router} from 'express';
 import OpenApiValidator from 'express-openapi-validator';
-import {authenticateToken} from '../auth/tokens.js';
+import {createAuthenticator} from '../auth/tokens.js';
 import {ApiError} from '../errors.js';
 import {createJsonParser} from './jsonParser.js';
 import {createHourlyLimit} from './rateLimit.js';
@@ -14,9 +14,9 @@ const MAX_UPLOADS_PER_HOUR = 60;
 
 // The validator needs a parsed body before it calls its security handler, so uploads are
 // authenticated and counted here first.
-const createUploadGuard = (db, name) => [
+const createUploadGuard = (db, authenticateRequest, name) => [
   async (req, _res, next) => {
-    req.auth = await authenticateToken(db, req.headers.authorization);
+    req.auth = await authenticateRequest(req);
     next();
   },
   createHourlyLimit(db, {
@@ -26,9 +26,9 @@ const createUploadGuard = (db, name) => [
   }),
 ];
 
-const createSecurityHandler = db => async req => {
+const createSecurityHandler = authenticateRequest => async req => {
   try {
-    req.auth ??= await authenticateToken(db, req.headers.authorization);
+    req.auth ??= await authenticateRequest(req);
     return true;
   } catch (error) {
     req.authError = error;
@@ -50,15 +50,17 @@ const correctValidatorError = (error, req, _res, next) => {
 
 /** Authenticates, parses and validates each request, and sets `req.auth` on protected routes. */
 export const createValidationRouter = ({db, config}) => {
+  const authenticateRequest = createAuthenticator(db);
   const router = Router();
-  router.post('/backups', createUploadGuard(db, 'backup'), createJsonParser(MAX_BACKUP_BYTES));
-  router.put('/media/logo', createUploadGuard(db, 'logo'));
+  router.put('/media/logo', createUploadGuard(db, authenticateRequest, 'logo'));
+  router.post('/backups', createUploadGuard(db, authenticateRequest, 'backup'));
+  router.post('/backups', createJsonParser(MAX_BACKUP_BYTES));
   router.post(['/auth/code', '/auth/verify'], createJsonParser(MAX_JSON_BYTES));
   router.use(
     OpenApiValidator.middleware({
       apiSpec: CONTRACT_PATH,
       validateResponses: config.shouldValidateResponses,
-      validateSecurity: {handlers: {bearerAuth: createSecurityHandler(db)}},
+      validateSecurity: {handlers: {bearerAuth: createSecurityHandler(authenticateRequest)}},
       fileUploader: {limits: {fileSize: MAX_LOGO_BYTES, files: 1, fields: 0}},
     }),
     correctValidatorError,
