@@ -8,15 +8,15 @@ const BASELINE_OFFSET_PX = 4.25;
 // Beside the figure, longer text is split into one word a line.
 const MAX_SIDE_LINE_PX = 52;
 
-const NARROW_GLYPHS = ` '.,il`;
-const MEDIUM_GLYPHS = '"°²1frt';
+const GLYPH_CLASSES = [
+  {glyphs: " '.,il", widthEm: 0.28},
+  {glyphs: '"²1frt', widthEm: 0.4},
+  {glyphs: 'w', widthEm: 0.84},
+];
+const DEFAULT_GLYPH_WIDTH_EM = 0.68;
 
-const getGlyphWidthEm = glyph => {
-  if (NARROW_GLYPHS.includes(glyph)) {
-    return 0.3;
-  }
-  return MEDIUM_GLYPHS.includes(glyph) ? 0.46 : 0.68;
-};
+const getGlyphWidthEm = glyph =>
+  GLYPH_CLASSES.find(({glyphs}) => glyphs.includes(glyph))?.widthEm ?? DEFAULT_GLYPH_WIDTH_EM;
 
 export const estimateTextWidth = text => sumBy([...text], getGlyphWidthEm) * FONT_SIZE_PX;
 

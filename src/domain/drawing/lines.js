@@ -7,7 +7,7 @@ import {measureBounds} from './projection';
 
 const MIN_GAP_PX = 3;
 // Once some lines must be left out, the rest are spaced to be easy to read.
-const THINNED_GAP_PX = 8;
+const THINNED_GAP_PX = 9;
 
 /** Returns the indexes to draw of `count` lines that are `gapPx` apart. */
 const selectIndexes = (count, gapPx) => {
@@ -51,9 +51,11 @@ const buildRows = (outline, spacingIn, scale) => {
   const spacingFt = convertInchesToFeet(spacingIn);
   const barCount = countBars(bottom - top, spacingIn);
   const firstY = (top + bottom - (barCount - 1) * spacingFt) / 2;
-  return selectIndexes(barCount, spacingFt * scale).flatMap(index =>
-    clipRow(outline, firstY + index * spacingFt),
-  );
+  // A bar on the edge moves inward, where the outline does not hide it.
+  const coverFt = Math.min(MIN_GAP_PX / scale, (bottom - top) / 2);
+  const getY = index =>
+    Math.min(Math.max(firstY + index * spacingFt, top + coverFt), bottom - coverFt);
+  return selectIndexes(barCount, spacingFt * scale).flatMap(index => clipRow(outline, getY(index)));
 };
 
 const transposePoints = points => points.map(([x, y]) => [y, x]);

@@ -80,27 +80,23 @@ const buildFootingCrossSection = ({lengthFt, widthIn, depthIn, rebar}) => {
 // The steps rise to the right from the origin, at the foot of the lowest riser.
 const buildStepsSideView = section => {
   const {riseFt, runFt, topTreadFt, totalRiseFt, totalRunFt} = measureStepsProfile(section);
-  const risers = Array.from({length: section.riserCount}, (_, index) => [
+  const riserPoints = Array.from({length: section.riserCount}, (_, index) => [
     [index * runFt, -index * riseFt],
     [index * runFt, -(index + 1) * riseFt],
-  ]);
+  ]).flat();
   const topTreadX = totalRunFt - topTreadFt;
-  // The grid follows the slope, half a riser below the treads.
-  const coverFt = Math.min(riseFt, topTreadFt / 2) / 2;
-  const barY = riseFt / 2 - totalRiseFt;
-  const slopeStart = section.riserCount > 1 ? [[runFt * 0.6, -riseFt / 4]] : [];
-  const slopeEndX = section.riserCount > 1 ? topTreadX + runFt * 0.85 : coverFt;
+  // The grid is bent to follow the risers and treads.
+  const coverFt = Math.min(riseFt, topTreadFt) / 3;
   const bar = [
-    ...slopeStart,
-    [Math.min(slopeEndX, totalRunFt - coverFt), barY],
-    [totalRunFt - coverFt, barY],
+    ...riserPoints.slice(1).map(([x, y]) => [x + coverFt, y + coverFt]),
+    [totalRunFt - coverFt, coverFt - totalRiseFt],
   ];
   const topTreadLabel =
     section.landingDepthFt === null
       ? {text: formatInches(section.runIn), caption: 'run'}
       : {text: formatLength(topTreadFt), caption: 'landing'};
   return {
-    outline: [[...risers.flat(), [totalRunFt, -totalRiseFt], [totalRunFt, 0]]],
+    outline: [[...riserPoints, [totalRunFt, -totalRiseFt], [totalRunFt, 0]]],
     bars: section.rebar.enabled ? [bar] : [],
     dimensions: [
       {side: 'top', ...topTreadLabel, span: [topTreadX, totalRunFt]},

@@ -1,8 +1,9 @@
 // A point is [x, y] with y downward. Angles are radians, clockwise from the x axis.
 export const FULL_TURN = 2 * Math.PI;
 
-// On a full circle, the chords are 0.03% shorter than the arc.
-const ARC_SEGMENT_COUNT = 72;
+// Chords of at most 5° are within 0.04% of the length of their arc.
+const MAX_CHORD_ANGLE = FULL_TURN / 72;
+const MIN_CHORD_COUNT = 16;
 
 export const measureDistance = ([x1, y1], [x2, y2]) => Math.hypot(x2 - x1, y2 - y1);
 
@@ -12,10 +13,12 @@ export const getPolarPoint = (radius, angle) => [
 ];
 
 /** Returns the points of an arc around the origin. */
-export const buildArc = (radius, startAngle, sweepAngle) =>
-  Array.from({length: ARC_SEGMENT_COUNT + 1}, (_, index) =>
-    getPolarPoint(radius, startAngle + (sweepAngle * index) / ARC_SEGMENT_COUNT),
+export const buildArc = (radius, startAngle, sweepAngle) => {
+  const chordCount = Math.max(MIN_CHORD_COUNT, Math.ceil(sweepAngle / MAX_CHORD_ANGLE));
+  return Array.from({length: chordCount + 1}, (_, index) =>
+    getPolarPoint(radius, startAngle + (sweepAngle * index) / chordCount),
   );
+};
 
 /** Returns the corners of a rectangle whose length is along x, each side moved in by `insetFt`. */
 export const buildRectangle = ({x = 0, y = 0, lengthFt, widthFt}, insetFt = 0) => [

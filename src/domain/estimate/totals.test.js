@@ -1,3 +1,6 @@
+import {buildBid} from '~test/builders';
+import {SAMPLE_BID} from '~test/estimate/sampleJob';
+import {WALL} from '~test/estimate/sampleSections';
 import defaultRates from '~test/fixtures/default-rates.json';
 import coreCases from '~test/fixtures/totals-core.json';
 import extendedCases from '~test/fixtures/totals-extended.json';
@@ -23,3 +26,27 @@ test.each([...coreCases, ...extendedCases])(
     expect(totals).toEqual(matchNumbers(expected));
   },
 );
+
+test('leaves an empty bid below the minimum job charge', () => {
+  const rates = {...DEFAULT_RATES, minimumJobCents: 75000};
+
+  expect(calculateTotals(buildBid({sections: []}), rates).totalCents).toBe(0);
+});
+
+test('accepts a price override of 0', () => {
+  expect(calculateTotals(buildBid({priceOverrideCents: 0}), DEFAULT_RATES).totalCents).toBe(0);
+});
+
+test('ignores flatwork fields on a wall', () => {
+  const wall = {...WALL, hasFiber: true, hasMesh: true, addOns: ['stamped'], baseDepthIn: 4};
+
+  expect(calculateTotals(buildBid({sections: [wall]}), DEFAULT_RATES)).toEqual(
+    calculateTotals(buildBid({sections: [WALL]}), DEFAULT_RATES),
+  );
+});
+
+test('returns totals that are unchanged by JSON serialization', () => {
+  const totals = calculateTotals(SAMPLE_BID, DEFAULT_RATES);
+
+  expect(JSON.parse(JSON.stringify(totals))).toStrictEqual(totals);
+});

@@ -146,9 +146,11 @@ const curvedByRadiiSchema = v.pipe(
   createFlatworkSchema('curved', {
     innerRadiusFt: innerRadiusFtSchema,
     outerRadiusFt: dimensionFtSchema,
-    sweepDeg: sweepDegSchema,
+    sweepDeg: v.number(),
   }),
   innerRadiusCheck,
+  // The range is checked apart, because v.variant replaces the messages of its discriminator.
+  v.looseObject({sweepDeg: sweepDegSchema}),
 );
 
 const flatworkSchema = v.variant('shape', [

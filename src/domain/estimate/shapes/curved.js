@@ -65,7 +65,7 @@ const listDimensions = section => {
   if (section.sweepDeg === null) {
     return [
       {side: 'top', text: formatLength(section.lengthFt), caption: 'centerline'},
-      {side: 'right', text: formatLength(section.widthFt), caption: 'wide'},
+      {side: 'bottom', text: formatLength(section.widthFt), caption: 'wide'},
     ];
   }
   const createRadiusDimension = (side, radiusFt, caption) => ({

@@ -49,6 +49,15 @@ export const lShape = {
     return [polygon];
   },
 
+  buildGuides: section => {
+    const {lengthFt, widthFt} = section;
+    const [cornerX, cornerY] = getInsideCorner(section);
+    return [
+      buildHorizontalLine(widthFt, cornerX, lengthFt),
+      buildVerticalLine(lengthFt, cornerY, widthFt),
+    ];
+  },
+
   listDimensions: section => {
     const {lengthFt, widthFt, cutoutLengthFt, cutoutWidthFt} = section;
     const [cornerX, cornerY] = getInsideCorner(section);
