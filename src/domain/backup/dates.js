@@ -1,14 +1,13 @@
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
-import {isSameYear} from 'date-fns/isSameYear';
+import {formatAge, formatShortDate} from '../dates';
 
-const DAY_NAME_BY_AGE = ['today', 'yesterday'];
+/** "today", "yesterday" or "Mar 2" */
+const formatBackupDay = (createdAt, now) =>
+  differenceInCalendarDays(now, createdAt) > 1
+    ? formatShortDate(createdAt, now)
+    : formatAge(createdAt, now);
 
-/** Formats a day for the middle of a sentence: "yesterday", "Mar 2" or "Mar 2, 2025". */
-export const formatBackupDay = (createdAt, now) =>
-  DAY_NAME_BY_AGE[differenceInCalendarDays(now, createdAt)] ??
-  format(createdAt, isSameYear(createdAt, now) ? 'MMM d' : 'MMM d, yyyy');
-
-/** Formats a day with its time: "yesterday, 5:42 PM". */
+/** "yesterday, 5:42 PM" */
 export const formatBackupTime = (createdAt, now) =>
   `${formatBackupDay(createdAt, now)}, ${format(createdAt, 'h:mm a')}`;

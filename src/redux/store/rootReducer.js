@@ -8,7 +8,15 @@ import settings from '~redux/reducers/settingsSlice';
 import storage, {dataReplaced} from '~redux/reducers/storageSlice';
 import {createSlices} from './createSlices';
 
-const combinedReducer = combineReducers({profile, settings, bids, entitlement, backup, backupTransfer, storage});
+const combinedReducer = combineReducers({
+  profile,
+  settings,
+  bids,
+  entitlement,
+  backup,
+  backupTransfer,
+  storage,
+});
 
 const rootReducer = (state, action) => {
   if (dataReplaced.match(action)) {
