@@ -53,7 +53,7 @@ export const calculateSectionQuantities = section => {
   };
 };
 
-export const hasAddOn = (section, addOn) =>
+const hasAddOn = (section, addOn) =>
   (section.kind === 'flatwork' || section.kind === 'steps') && section.addOns.includes(addOn);
 
 /** Sums the sections first, then rounds each purchase up once. */

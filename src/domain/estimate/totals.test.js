@@ -27,7 +27,7 @@ test.each([...coreCases, ...extendedCases])(
   },
 );
 
-test('leaves an empty bid below the minimum job charge', () => {
+test('applies no minimum job charge to an empty bid', () => {
   const rates = {...DEFAULT_RATES, minimumJobCents: 75000};
 
   expect(calculateTotals(buildBid({sections: []}), rates).totalCents).toBe(0);
