@@ -1,0 +1,72 @@
+import {useLayoutEffect, useRef} from 'react';
+import {StyleSheet} from 'react-native';
+import {OtpInput} from 'react-native-otp-entry';
+import {ThemedText} from '~components/Common';
+import {CODE_LENGTH, extractCodeDigits} from '~domain/backup/signIn';
+import useTheme from '~hooks/useTheme';
+import useThemedStyles from '~hooks/useThemedStyles';
+import {MAX_FONT_SCALE, radii, spacing, typography} from '~theme';
+
+const CodeField = ({code, isWrong, autoFocus, onChange}) => {
+  const {colors, scheme} = useTheme();
+  const styles = useThemedStyles(createStyles);
+  const inputRef = useRef(null);
+
+  // OtpInput keeps its own copy of the text and takes no value prop.
+  useLayoutEffect(() => inputRef.current.setValue(code), [code]);
+
+  const changeText = text => {
+    const nextCode = extractCodeDigits(text);
+    if (nextCode !== code) {
+      onChange(nextCode);
+    }
+  };
+
+  return (
+    <>
+      <OtpInput
+        ref={inputRef}
+        numberOfDigits={CODE_LENGTH}
+        autoFocus={autoFocus}
+        hideStick
+        focusColor={isWrong ? colors.error : colors.primary}
+        textProps={{maxFontSizeMultiplier: MAX_FONT_SCALE}}
+        textInputProps={{
+          'aria-label': '6-digit code',
+          keyboardAppearance: scheme,
+          // The default limit of six characters would cut a pasted "012 345" short.
+          maxLength: undefined,
+          value: code,
+          onChangeText: changeText,
+        }}
+        theme={{
+          containerStyle: styles.row,
+          pinCodeContainerStyle: [styles.box, isWrong && styles.wrongBox],
+          focusedPinCodeContainerStyle: styles.focusedBox,
+          pinCodeTextStyle: styles.digit,
+        }}
+      />
+      <ThemedText aria-live="polite" variant="caption" color={isWrong ? 'error' : 'textSecondary'}>
+        {isWrong
+          ? 'That code is wrong or has expired. Check it, or send a new one.'
+          : "A code works for 10 minutes. If it doesn't arrive, check your spam folder."}
+      </ThemedText>
+    </>
+  );
+};
+
+const createStyles = colors =>
+  StyleSheet.create({
+    row: {gap: spacing.sm},
+    box: {
+      backgroundColor: colors.surface,
+      borderColor: colors.inputBorder,
+      borderRadius: radii.input,
+      flex: 1,
+    },
+    focusedBox: {borderWidth: 2},
+    wrongBox: {borderColor: colors.error, borderWidth: 2},
+    digit: {...typography.title, color: colors.text},
+  });
+
+export default CodeField;
