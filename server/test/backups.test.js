@@ -117,6 +117,17 @@ test('keeps the latest 30 backups', async () => {
   await user.request.get(`/backups/${uploads[1].body.id}`).expect(404);
 });
 
+test('stores the content of an upload that replaces the oldest backup', async () => {
+  const user = await api.signIn();
+  await runInParallel(30, () => user.postBackup().expect(201));
+
+  const upload = await user.postBackup(buildBackup({appVersion: '2.0.0', bids: []}));
+
+  const {body} = await user.request.get('/backups');
+  assert.deepEqual(body[0], {...upload.body, appVersion: '2.0.0', bidCount: 0});
+  await assertStoredPayload(user, upload.body.id, buildPayload({bids: []}));
+});
+
 test('keeps 30 backups after parallel uploads', async () => {
   const user = await api.signIn();
 

@@ -33,6 +33,8 @@ test("answers 503 within the app's timeout when an SMTP reply never completes", 
     socket.on('close', () => clearInterval(timer));
   });
   const instance = await startInstance(t, {SMTP_URL: `smtp://${host}`});
+  // The first request loads openapi.yaml, which is not part of the SMTP timeout.
+  await instance.request.get('/health');
 
   const response = await instance.postCode(buildEmail()).timeout(RESPONSE_TIMEOUT_MS);
 

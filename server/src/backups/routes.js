@@ -1,9 +1,10 @@
 import {Router} from 'express';
 import {ApiError} from '../errors.js';
 import {parseLogoHash} from '../media/logoUrl.js';
-import {insertBackup, listBackups, preparePayloadQuery} from './queries.js';
+import {listBackups, prepareInsertQuery, preparePayloadQuery} from './queries.js';
 
 const buildBackupRow = ({appVersion, ...payload}) => ({
+  createdAt: new Date(),
   appVersion,
   bidCount: payload.bids.length,
   logoHash: parseLogoHash(payload.profile.logoRemoteUrl),
@@ -12,13 +13,15 @@ const buildBackupRow = ({appVersion, ...payload}) => ({
 
 export const createBackupsRouter = ({db}) => {
   const router = Router();
+  const insertQuery = prepareInsertQuery(db);
   const payloadQuery = preparePayloadQuery(db);
 
   router.post('/backups', async (req, res) => {
     const row = buildBackupRow(req.body);
     // Frees the parsed objects while the request waits for PostgreSQL.
     req.body = undefined;
-    res.status(201).json(await insertBackup(db, req.auth.userId, row));
+    const [backup] = await insertQuery.execute({...row, userId: req.auth.userId});
+    res.status(201).json(backup);
   });
 
   router.get('/backups', async (req, res) => {

@@ -8,6 +8,7 @@ import {
   primaryKey,
   text,
   timestamp,
+  unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 
@@ -23,6 +24,7 @@ const defineUserId = () =>
 export const users = pgTable('users', {
   id: uuid('id').primaryKey().defaultRandom(),
   email: text('email').notNull().unique(),
+  lastSequenceNumber: integer('last_sequence_number').notNull().default(0),
   createdAt: defineTimestamp('created_at').notNull(),
 });
 
@@ -54,9 +56,11 @@ export const backups = pgTable(
   'backups',
   {
     id: uuid('id').primaryKey().defaultRandom(),
-    // Insertion order. createdAt can tie, and comes from the clocks of several instances.
-    sequenceNumber: bigint('sequence_number', {mode: 'number'}).generatedAlwaysAsIdentity(),
     userId: defineUserId(),
+    // The user's upload order. createdAt can tie, and comes from the clocks of several instances.
+    sequenceNumber: integer('sequence_number').notNull(),
+    // Position in the user's ring buffer of backups.
+    slotIndex: integer('slot_index').notNull(),
     createdAt: defineTimestamp('created_at').notNull(),
     appVersion: text('app_version').notNull(),
     bidCount: integer('bid_count').notNull(),
@@ -64,7 +68,7 @@ export const backups = pgTable(
     // jsonb rejects \u0000 and unpaired surrogates.
     payload: json('payload').notNull(),
   },
-  table => [index('backups_user_id_sequence_number_index').on(table.userId, table.sequenceNumber)],
+  table => [unique().on(table.userId, table.slotIndex)],
 );
 
 export const logos = pgTable(

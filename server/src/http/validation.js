@@ -58,8 +58,8 @@ export const createValidationRouter = ({db, config}) => {
   router.post(['/auth/code', '/auth/verify'], createJsonParser(MAX_JSON_BYTES));
   router.use(
     OpenApiValidator.middleware({
+      ...config.validatorOptions,
       apiSpec: CONTRACT_PATH,
-      validateResponses: config.shouldValidateResponses,
       validateSecurity: {handlers: {bearerAuth: createSecurityHandler(authenticateRequest)}},
       fileUploader: {limits: {fileSize: MAX_LOGO_BYTES, files: 1, fields: 0}},
     }),

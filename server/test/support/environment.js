@@ -11,8 +11,11 @@ import {buildVariables} from './builders.js';
 import {createScratchDatabase} from './database.js';
 import {startSmtpServer} from './smtpServer.js';
 
+// Validating openapi.yaml itself is slow, so only the servers of process.test.js do it.
+const VALIDATOR_OPTIONS = {validateResponses: true, validateApiSpec: false};
+
 const startApp = async (variables, smtpServer) => {
-  const config = {...parseConfig(variables), shouldValidateResponses: true};
+  const config = {...parseConfig(variables), validatorOptions: VALIDATOR_OPTIONS};
   const logLines = [];
   const logger = createLogger({write: line => logLines.push(line)});
   const db = createDatabase(config.databaseUrl, logger);

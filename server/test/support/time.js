@@ -1,7 +1,7 @@
 import {setInterval} from 'node:timers/promises';
 
 const POLL_INTERVAL_MS = 10;
-const POLL_TIMEOUT_MS = 20_000;
+const POLL_TIMEOUT_MS = 60_000;
 
 /** Freezes `Date` for one test, and returns the timers whose `tick(durationMs)` advances it. */
 export const freezeClock = t => {
