@@ -1,0 +1,4 @@
+export * from './deadlines';
+export * from './draft';
+export * from './pricing';
+export * from './status';

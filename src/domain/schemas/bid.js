@@ -1,0 +1,64 @@
+import * as v from 'valibot';
+import {lineItemSchema} from './lineItem';
+import {sectionSchema} from './section';
+import {bidNumberSchema, settingsSchema} from './settings';
+import {totalsSchema} from './totals';
+import {
+  idSchema,
+  jobPriceCentsSchema,
+  longTextSchema,
+  nameSchema,
+  optionalEmailSchema,
+  percentSchema,
+  shortTextSchema,
+  timestampSchema,
+} from './values';
+
+export const MAX_SECTION_COUNT = 200;
+export const MAX_LINE_ITEM_COUNT = 100;
+
+export const customerSchema = v.object({
+  name: nameSchema,
+  phone: shortTextSchema,
+  email: optionalEmailSchema,
+  siteAddress: shortTextSchema,
+});
+
+const settingsSnapshotSchema = v.object({
+  ...v.pick(settingsSchema, ['rates', 'quoteTerms', 'quoteValidDays', 'mixPsi']).entries,
+  createdAt: timestampSchema,
+});
+
+const hasFieldsOfStatus = ({status, settingsSnapshot, totals, sentAt}) =>
+  [settingsSnapshot, totals, sentAt].every(value => (value === null) === (status === 'draft'));
+
+export const bidSchema = v.pipe(
+  v.object({
+    id: idSchema,
+    number: bidNumberSchema,
+    status: v.picklist(['draft', 'active', 'awarded', 'lost']),
+    jobName: shortTextSchema,
+    customer: customerSchema,
+    notes: longTextSchema,
+    customerNote: longTextSchema,
+    sections: v.pipe(v.array(sectionSchema), v.maxLength(MAX_SECTION_COUNT)),
+    lineItems: v.pipe(v.array(lineItemSchema), v.maxLength(MAX_LINE_ITEM_COUNT)),
+    markupPct: percentSchema,
+    taxPct: percentSchema,
+    depositPct: percentSchema,
+    priceOverrideCents: v.nullable(jobPriceCentsSchema),
+    settingsSnapshot: v.nullable(settingsSnapshotSchema),
+    totals: v.nullable(totalsSchema),
+    sentTotalCents: v.nullable(v.pipe(v.number(), v.integer())),
+    isSendUnconfirmed: v.boolean(),
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+    sentAt: v.nullable(timestampSchema),
+    decidedAt: v.nullable(timestampSchema),
+    lastFollowUpAt: v.nullable(timestampSchema),
+  }),
+  v.check(
+    hasFieldsOfStatus,
+    'Expected settingsSnapshot, totals and sentAt to be null only in a draft',
+  ),
+);

@@ -1,0 +1,24 @@
+import {createSlice} from '@reduxjs/toolkit';
+import {DEFAULT_SETTINGS} from '~domain/settings/defaults';
+import {bidAdded} from './bidsSlice';
+
+const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: DEFAULT_SETTINGS,
+  reducers: {
+    updateSettings: {
+      prepare: changes => ({payload: {...changes, updatedAt: new Date().toISOString()}}),
+      reducer: (state, action) => Object.assign(state, action.payload),
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(bidAdded, (state, action) => {
+      state.nextBidNumber = action.payload.number + 1;
+    }),
+});
+
+export const {updateSettings} = settingsSlice.actions;
+
+export const selectSettings = state => state.settings;
+
+export default settingsSlice.reducer;
