@@ -1,0 +1,11 @@
+import useTheme from '~hooks/useTheme';
+import {sizes} from '~theme';
+
+/** Draws a Lucide icon in a color of the theme. The text beside it carries the meaning. */
+const Icon = ({icon: LucideIcon, color = 'text', size = sizes.icon}) => {
+  const {colors} = useTheme();
+
+  return <LucideIcon aria-hidden color={colors[color]} size={size} style={{minWidth: size}} />;
+};
+
+export default Icon;

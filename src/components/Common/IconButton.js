@@ -1,0 +1,26 @@
+import {StyleSheet} from 'react-native';
+import useThemedStyles from '~hooks/useThemedStyles';
+import {radii} from '~theme';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+const ICON_COLORS = {plain: 'textSecondary', header: 'onHeader', accent: 'onAccent'};
+
+const IconButton = ({icon, variant = 'plain', color = ICON_COLORS[variant], ...props}) => {
+  const styles = useThemedStyles(createStyles);
+
+  return (
+    <Touchable style={[styles.button, styles[variant]]} {...props}>
+      <Icon icon={icon} color={color} size={variant === 'accent' ? 24 : undefined} />
+    </Touchable>
+  );
+};
+
+const createStyles = colors =>
+  StyleSheet.create({
+    button: {alignItems: 'center', justifyContent: 'center'},
+    header: {borderColor: colors.headerLine, borderRadius: radii.round, borderWidth: 1},
+    accent: {backgroundColor: colors.accent, borderRadius: radii.button, height: 48, width: 48},
+  });
+
+export default IconButton;

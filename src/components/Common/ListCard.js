@@ -1,0 +1,20 @@
+import {Children, Fragment} from 'react';
+import {StyleSheet} from 'react-native';
+import Card from './Card';
+import Divider from './Divider';
+
+/** A card of rows with a line between them. */
+const ListCard = ({children}) => (
+  <Card style={styles.card}>
+    {Children.toArray(children).map((row, index) => (
+      <Fragment key={row.key}>
+        {index > 0 && <Divider />}
+        {row}
+      </Fragment>
+    ))}
+  </Card>
+);
+
+const styles = StyleSheet.create({card: {gap: 0, paddingVertical: 0}});
+
+export default ListCard;

@@ -1,0 +1,10 @@
+export {default as AddOnsField} from './AddOnsField';
+export {default as FormScreen} from './FormScreen';
+export {default as FormSheet} from './FormSheet';
+export {default as LengthField} from './LengthField';
+export {default as MoneyField} from './MoneyField';
+export {default as NumberField} from './NumberField';
+export {default as PickerField} from './PickerField';
+export {default as SubmitButton} from './SubmitButton';
+export {default as TextField, EMAIL_INPUT_PROPS, NOTE_INPUT_PROPS} from './TextField';
+export {default as ToggleCard} from './ToggleCard';

@@ -1,0 +1,19 @@
+import {Component} from 'react';
+import CrashScreen from '~screens/crash/CrashScreen';
+
+class ErrorBoundary extends Component {
+  state = {hasError: false};
+
+  static getDerivedStateFromError() {
+    return {hasError: true};
+  }
+
+  render() {
+    if (this.state.hasError) {
+      return <CrashScreen onRetry={() => this.setState({hasError: false})} />;
+    }
+    return this.props.children;
+  }
+}
+
+export default ErrorBoundary;
