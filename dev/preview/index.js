@@ -1,0 +1,24 @@
+import './fastRefresh';
+import {createRoot} from 'react-dom/client';
+import App from '~App';
+import {seedStore} from '~dev/seedStore';
+import {createStore} from '~redux/store';
+import ControlPanel from './ControlPanel';
+import {createPreviewServices} from './createPreviewServices';
+import PhoneFrame from './PhoneFrame';
+
+const services = createPreviewServices();
+const store = createStore(services);
+const seedData = (data, entitlement) => store.dispatch(seedStore(data, entitlement));
+
+// For the end-to-end tests and the browser's console.
+window.preview = {services, store, seedData};
+
+createRoot(document.getElementById('phone')).render(
+  <PhoneFrame>
+    <App services={services} store={store} />
+  </PhoneFrame>,
+);
+createRoot(document.getElementById('panel')).render(
+  <ControlPanel services={services} onSeedData={seedData} />,
+);
