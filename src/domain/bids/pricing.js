@@ -1,4 +1,5 @@
 import {calculateTotals} from '../estimate';
+import {roundHalfUp} from '../numbers';
 
 /** Returns {rates, quoteTerms, quoteValidDays, mixPsi}: live for a draft, fixed for other bids. */
 export const getBidSettings = (bid, settings) => bid.settingsSnapshot ?? settings;
@@ -30,3 +31,32 @@ export const applyBidChanges = (bid, changes) => {
 
 export const hasChangedSinceSent = bid =>
   bid.sentTotalCents !== null && bid.totals.totalCents !== bid.sentTotalCents;
+
+/** Whether a new `snapshotSettings` would change the total or the wording of the bid's quote. */
+export const isSnapshotOutdated = (bid, settings) => {
+  if (bid.status === 'draft') {
+    return false;
+  }
+  const {rates, createdAt, ...quoteSettings} = bid.settingsSnapshot;
+  return (
+    Object.entries(quoteSettings).some(([key, value]) => value !== settings[key]) ||
+    calculateTotals(bid, settings.rates).totalCents !== bid.totals.totalCents
+  );
+};
+
+/** The price before tax that the bid has without its price override. */
+export const getCalculatedPriceCents = (bid, rates) =>
+  calculateTotals({...bid, priceOverrideCents: null}, rates).priceCents;
+
+/** Before tax, as in Quick Bid. It is null for a bid without area. */
+export const calculatePricePerSqftCents = ({priceCents, areaSqft}) =>
+  areaSqft > 0 ? roundHalfUp(priceCents / areaSqft) : null;
+
+/** `marginPct` is the profit's share of the price before tax, or null when there is no profit. */
+export const calculateProfit = ({priceCents, subtotalCents}) => {
+  const profitCents = priceCents - subtotalCents;
+  return {
+    profitCents,
+    marginPct: profitCents > 0 ? roundHalfUp((profitCents * 100) / priceCents) : null,
+  };
+};
