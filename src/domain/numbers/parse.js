@@ -71,16 +71,16 @@ export const parseDegrees = text =>
 export const parsePercent = text =>
   parseMixedNumber(normalizeText(text).replace(/ ?%$/, '').replace(',', '.'));
 
-/** Returns cents. */
+/** Returns cents. Three decimals are refused, because 1.250 means 1,250 in some regions. */
 export const parseMoney = text => {
-  const dollars = parseGroupedDecimal(normalizeText(text).replace(/^\$ ?| ?\$$/, ''));
+  const digits = normalizeText(text).replace(/^\$ ?| ?\$$/, '');
+  const dollars = parseGroupedDecimal(digits);
   if (dollars.error) {
     return dollars;
   }
   const cents = roundHalfUp(dollars.value * 100);
-  return isEqual(cents, dollars.value * 100)
-    ? {value: cents}
-    : {error: 'Use whole cents, like 12.50'};
+  const isWholeCents = isEqual(cents, dollars.value * 100) && !/\.\d{3}/.test(digits);
+  return isWholeCents ? {value: cents} : {error: 'Use whole cents, like 12.50'};
 };
 
 export const parseInches = text => {
