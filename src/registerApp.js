@@ -1,5 +1,6 @@
 import {AppRegistry} from 'react-native';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {snoozeInBackground} from '~redux/reducers/reminderThunks';
 import {createStore} from '~redux/store';
 import {name as appName} from '../app.json';
 import App from './App';
@@ -7,6 +8,9 @@ import App from './App';
 /** Starts the app on a phone, with the services that the entry point built. */
 export const registerApp = services => {
   const store = createStore(services);
+  services.notifications.setBackgroundHandler(({bidId}) =>
+    store.dispatch(snoozeInBackground(bidId)),
+  );
 
   const Root = () => (
     <SafeAreaProvider>

@@ -23,6 +23,7 @@ export const createFakeNotifications = () => {
     permissionRequestCount: 0,
     settingsOpenCount: 0,
     scheduled: [],
+    displayedIds: [],
     /** The event that launched the app. As on a phone, it is reported once. */
     initialEvent: null,
 
@@ -42,6 +43,8 @@ export const createFakeNotifications = () => {
 
     getScheduled: async () => notifications.scheduled.map(notification => ({...notification})),
 
+    getDisplayedIds: async () => [...notifications.displayedIds],
+
     schedule: async ({id, fireAt, title, body}) => {
       assertValidNotification({id, fireAt});
       const others = notifications.scheduled.filter(notification => notification.id !== id);
@@ -55,6 +58,7 @@ export const createFakeNotifications = () => {
       notifications.scheduled = notifications.scheduled.filter(
         notification => notification.id !== id,
       );
+      notifications.displayedIds = notifications.displayedIds.filter(otherId => otherId !== id);
     },
 
     getInitialEvent: async () => {

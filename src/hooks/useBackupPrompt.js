@@ -1,5 +1,6 @@
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 import {dismissBackupPrompt, selectIsBackupPromptDue} from '~redux/reducers/backupSlice';
+import useFocusedSelector from './useFocusedSelector';
 import useNow from './useNow';
 
 const useBackupPrompt = () => {
@@ -7,7 +8,7 @@ const useBackupPrompt = () => {
   const now = useNow();
 
   return {
-    isDue: useSelector(state => selectIsBackupPromptDue(state, now)),
+    isDue: useFocusedSelector(state => selectIsBackupPromptDue(state, now)),
     dismissPrompt: () => dispatch(dismissBackupPrompt()),
   };
 };

@@ -1,4 +1,4 @@
-import {configureStore} from '@reduxjs/toolkit';
+import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 import {FLUSH, PERSIST, REHYDRATE, persistReducer} from 'redux-persist';
 import {dataReplaced} from '~redux/reducers/storageSlice';
 import {createPersistence} from './createPersistence';
@@ -23,7 +23,7 @@ export const createStore = services => {
           // The first two carry functions, and the others every bid.
           ignoredActions: [FLUSH, PERSIST, REHYDRATE, dataReplaced.type],
         },
-      }),
+      }).prepend(createListenerMiddleware().middleware),
   });
   return store;
 };

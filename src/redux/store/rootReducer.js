@@ -4,6 +4,7 @@ import backupTransfer from '~redux/reducers/backupTransferSlice';
 import bids from '~redux/reducers/bidsSlice';
 import profile from '~redux/reducers/companySlice';
 import entitlement from '~redux/reducers/entitlementSlice';
+import reminders from '~redux/reducers/remindersSlice';
 import settings from '~redux/reducers/settingsSlice';
 import storage, {dataReplaced} from '~redux/reducers/storageSlice';
 import {createSlices} from './createSlices';
@@ -15,6 +16,7 @@ const combinedReducer = combineReducers({
   entitlement,
   backup,
   backupTransfer,
+  reminders,
   storage,
 });
 

@@ -14,6 +14,11 @@ const getScheduled = async () => {
   return triggers.map(({notification}) => parseNotification(notification));
 };
 
+const getDisplayedIds = async () => {
+  const displayed = await notifee.getDisplayedNotifications();
+  return displayed.map(({id}) => id);
+};
+
 const scheduleReminder = async reminder => {
   // Each of these is idempotent, and does nothing on the other platform.
   await notifee.createChannel(ANDROID_CHANNEL);
@@ -28,6 +33,7 @@ export const createNotifications = ({storage}) => ({
   ...createPermissionMethods({storage}),
   ...createEventMethods(),
   getScheduled: withServiceError(getScheduled),
+  getDisplayedIds: withServiceError(getDisplayedIds),
   schedule: withServiceError(scheduleReminder),
   cancel: withServiceError(id => notifee.cancelNotification(id)),
 });

@@ -18,6 +18,7 @@ const loadNotifications = platform => {
     createChannel: jest.fn().mockResolvedValue(),
     createTriggerNotification: async (notification, trigger) =>
       triggers.push({notification, trigger}),
+    getDisplayedNotifications: async () => [{id: 'bid-2', notification: {id: 'bid-2'}}],
     getTriggerNotifications: async () => triggers,
     removeListeners: jest.fn(),
     setNotificationCategories: jest.fn(),
@@ -44,6 +45,12 @@ describe.each(['ios', 'android'])('on %s', platform => {
     const {notifications} = await scheduleReminder(platform);
 
     expect(await notifications.getScheduled()).toEqual([REMINDER]);
+  });
+
+  test('lists the ids of the displayed reminders', async () => {
+    const {notifications} = loadNotifications(platform);
+
+    expect(await notifications.getDisplayedIds()).toEqual(['bid-2']);
   });
 
   test('schedules one trigger that is not an exact alarm', async () => {

@@ -1,0 +1,24 @@
+import {useNavigation} from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import {Button, Notice} from '~components/Common';
+import useSubscription from '~hooks/useSubscription';
+
+const LockedNotice = () => {
+  const navigation = useNavigation();
+  const {isEntitled, summary} = useSubscription();
+  if (isEntitled) {
+    return null;
+  }
+
+  return (
+    <Notice
+      tone="warning"
+      icon={Lock}
+      title={summary}
+      message="You can still view your bids. Creating, editing and sending need a plan.">
+      <Button label="See plans" variant="surface" onPress={() => navigation.navigate('Paywall')} />
+    </Notice>
+  );
+};
+
+export default LockedNotice;
