@@ -11,7 +11,8 @@ const MAX_SIDE_LINE_PX = 52;
 const GLYPH_CLASSES = [
   {glyphs: " '.,il", widthEm: 0.28},
   {glyphs: '"²1frt', widthEm: 0.4},
-  {glyphs: 'w', widthEm: 0.84},
+  {glyphs: 'CDOw', widthEm: 0.84},
+  {glyphs: 'Wm', widthEm: 1.06},
 ];
 const DEFAULT_GLYPH_WIDTH_EM = 0.68;
 

@@ -17,12 +17,15 @@ export const COST_CATEGORIES = [
   'lineItems',
 ];
 
+export const calculateLineCents = (quantity, unitPriceCents) =>
+  roundHalfUp(quantity * unitPriceCents);
+
 const createLine = (category, key, quantity, unitPriceCents) => ({
   category,
   key,
   quantity,
   unitPriceCents,
-  totalCents: roundHalfUp(quantity * unitPriceCents),
+  totalCents: calculateLineCents(quantity, unitPriceCents),
 });
 
 const countShortLoads = ({concreteOrderYd}, {shortLoadThresholdYd}) =>

@@ -1,5 +1,5 @@
 export {ADD_ONS, describeCostBreakdown} from './breakdown';
-export {COST_CATEGORIES} from './costLines';
+export {calculateLineCents, COST_CATEGORIES} from './costLines';
 export {DEFAULT_RATES} from './defaultRates';
 export {getJointSpacingFt} from './joints';
 export {TASKS} from './labor';

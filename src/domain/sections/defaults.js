@@ -17,7 +17,7 @@ export const DEFAULT_FLATWORK_OPTIONS = {
 /** The values of a thickened edge when it is first switched on. */
 export const DEFAULT_THICKENED_EDGE = {widthIn: 12, depthIn: 12, barCount: 2};
 
-const DEFAULTS_BY_KIND = {
+export const DEFAULTS_BY_KIND = {
   flatwork: {
     ...DEFAULT_FLATWORK_OPTIONS,
     shape: 'rect',

@@ -53,10 +53,13 @@ const buildOutline = (section, insetFt) => {
 };
 
 const buildGuides = section => {
+  const {innerRadiusFt, widthFt, startAngle, sweepAngle} = measureBand(section);
+  if (section.sweepDeg === null) {
+    return [buildArc(innerRadiusFt + widthFt / 2, startAngle, sweepAngle)];
+  }
   if (!isCenterDrawn(section)) {
     return [];
   }
-  const {innerRadiusFt, startAngle, sweepAngle} = measureBand(section);
   const getInnerPoint = angle => getPolarPoint(innerRadiusFt, angle);
   return [[getInnerPoint(startAngle), [0, 0], getInnerPoint(startAngle + sweepAngle)]];
 };

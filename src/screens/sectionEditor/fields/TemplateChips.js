@@ -1,0 +1,41 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {ChipGroup, ThemedText} from '~components/Common';
+import useSettings from '~hooks/useSettings';
+import {applyTemplate} from '../form/sectionForm';
+
+const LABEL = 'Start from a template';
+
+/** The templates of the chosen kind. */
+const TemplateChips = ({form}) => {
+  const {settings} = useSettings();
+  const [selectedId, setSelectedId] = useState(null);
+  const templates = settings.sectionTemplates.filter(
+    ({options}) => options.kind === form.inputs.kind,
+  );
+  if (templates.length === 0) {
+    return null;
+  }
+
+  const selectTemplate = templateId => {
+    const template = templates.find(({id}) => id === templateId);
+    form.setInputs(applyTemplate(form.inputs, template, settings));
+    setSelectedId(templateId);
+  };
+
+  return (
+    <View style={styles.field}>
+      <ThemedText variant="label">{LABEL}</ThemedText>
+      <ChipGroup
+        label={LABEL}
+        options={templates.map(({id, name}) => ({value: id, label: name}))}
+        value={selectedId}
+        onChange={selectTemplate}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({field: {gap: 6}});
+
+export default TemplateChips;
