@@ -1,5 +1,5 @@
 import {calculateTotals} from '../estimate';
-import {roundHalfUp} from '../numbers';
+import {calculatePercentCents, roundHalfUp} from '../numbers';
 
 /** Returns {rates, quoteTerms, quoteValidDays, mixPsi}: live for a draft, fixed for other bids. */
 export const getBidSettings = (bid, settings) => bid.settingsSnapshot ?? settings;
@@ -14,6 +14,18 @@ export const snapshotSettings = (bid, {settings, now}) => {
   };
 };
 
+// The name and unit in a line item's cost line are labels, which no amount depends on.
+const serializeAmounts = totals =>
+  JSON.stringify({...totals, costLines: totals.costLines.map(({name, unit, ...line}) => line)});
+
+const replaceLineItemLines = (storedTotals, {costLines}) => ({
+  ...storedTotals,
+  costLines: [
+    ...storedTotals.costLines.filter(({category}) => category !== 'lineItems'),
+    ...costLines.filter(({category}) => category === 'lineItems'),
+  ],
+});
+
 /**
  * Stored totals may come from an earlier version's formulas, so they are replaced only when
  * `changes` affects the calculation.
@@ -25,22 +37,24 @@ export const applyBidChanges = (bid, changes) => {
   }
   const {rates} = bid.settingsSnapshot;
   const totals = calculateTotals(changedBid, rates);
-  const isRepriced = JSON.stringify(totals) !== JSON.stringify(calculateTotals(bid, rates));
-  return isRepriced ? {...changedBid, totals} : changedBid;
+  const isRepriced = serializeAmounts(totals) !== serializeAmounts(calculateTotals(bid, rates));
+  return {...changedBid, totals: isRepriced ? totals : replaceLineItemLines(bid.totals, totals)};
 };
 
 export const hasChangedSinceSent = bid =>
   bid.sentTotalCents !== null && bid.totals.totalCents !== bid.sentTotalCents;
 
-/** Whether a new `snapshotSettings` would change the total or the wording of the bid's quote. */
+/** Whether a new `snapshotSettings` would change the bid's cost, its total or its quote's wording. */
 export const isSnapshotOutdated = (bid, settings) => {
   if (bid.status === 'draft') {
     return false;
   }
   const {rates, createdAt, ...quoteSettings} = bid.settingsSnapshot;
+  const {subtotalCents, totalCents} = calculateTotals(bid, settings.rates);
   return (
     Object.entries(quoteSettings).some(([key, value]) => value !== settings[key]) ||
-    calculateTotals(bid, settings.rates).totalCents !== bid.totals.totalCents
+    subtotalCents !== bid.totals.subtotalCents ||
+    totalCents !== bid.totals.totalCents
   );
 };
 
@@ -51,6 +65,9 @@ export const getCalculatedPriceCents = (bid, rates) =>
 /** Before tax, as in Quick Bid. It is null for a bid without area. */
 export const calculatePricePerSqftCents = ({priceCents, areaSqft}) =>
   areaSqft > 0 ? roundHalfUp(priceCents / areaSqft) : null;
+
+export const calculateDepositCents = ({totalCents}, depositPct) =>
+  calculatePercentCents(totalCents, depositPct);
 
 /** `marginPct` is the profit's share of the price before tax, or null when there is no profit. */
 export const calculateProfit = ({priceCents, subtotalCents}) => {

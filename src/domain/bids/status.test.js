@@ -1,0 +1,105 @@
+import {buildBid, buildSentBid, buildSettings} from '~test/builders';
+import {applyRevertToDraft, applySend, applySnooze, applyStatus} from './status';
+
+const SENT_AT = '2027-03-02T15:00:00.000Z';
+const NOW = '2027-03-12T15:00:00.000Z';
+const CONTEXT = {settings: buildSettings(), now: new Date(NOW)};
+
+describe('applyStatus', () => {
+  test('records the time and total when a draft is marked active', () => {
+    expect(applyStatus(buildBid(), 'active', CONTEXT)).toMatchObject({
+      status: 'active',
+      sentAt: NOW,
+      sentTotalCents: 342078,
+      isSendUnconfirmed: false,
+    });
+  });
+
+  test('copies the quote settings into a bid that leaves Draft', () => {
+    const settings = buildSettings({quoteTerms: 'Net 10', quoteValidDays: 14, mixPsi: 3500});
+
+    expect(
+      applyStatus(buildBid(), 'active', {...CONTEXT, settings}).settingsSnapshot,
+    ).toMatchObject({quoteTerms: 'Net 10', quoteValidDays: 14, mixPsi: 3500, createdAt: NOW});
+  });
+
+  test.each(['awarded', 'lost'])('records when an active bid is %s', status => {
+    expect(applyStatus(buildSentBid(), status, CONTEXT)).toMatchObject({status, decidedAt: NOW});
+  });
+
+  test.each(['awarded', 'lost'])('restarts the follow-up of a reopened %s bid', status => {
+    expect(applyStatus(buildSentBid({status}), 'active', CONTEXT)).toMatchObject({
+      status: 'active',
+      sentAt: SENT_AT,
+      decidedAt: null,
+      lastFollowUpAt: NOW,
+    });
+  });
+
+  test.each([
+    ['draft', 'awarded'],
+    ['draft', 'lost'],
+    ['active', 'active'],
+    ['active', 'draft'],
+    ['awarded', 'lost'],
+    ['lost', 'awarded'],
+  ])('ignores the transition from %s to %s', (status, nextStatus) => {
+    const bid = status === 'draft' ? buildBid() : buildSentBid({status});
+
+    expect(applyStatus(bid, nextStatus, CONTEXT)).toBe(bid);
+  });
+});
+
+describe('applySend', () => {
+  test('activates a draft and leaves the send unconfirmed', () => {
+    expect(applySend(buildBid(), CONTEXT)).toMatchObject({
+      status: 'active',
+      sentAt: NOW,
+      isSendUnconfirmed: true,
+    });
+  });
+
+  test('keeps sentAt when the same quote is sent again', () => {
+    expect(applySend(buildSentBid(), CONTEXT).sentAt).toBe(SENT_AT);
+  });
+
+  test('restarts the dates when the total has changed', () => {
+    const bid = buildSentBid({sentTotalCents: 300000, lastFollowUpAt: SENT_AT});
+
+    expect(applySend(bid, CONTEXT)).toMatchObject({
+      sentAt: NOW,
+      sentTotalCents: 342078,
+      lastFollowUpAt: null,
+    });
+  });
+
+  test('renews sentAt when the quote has expired', () => {
+    expect(applySend(buildSentBid({sentAt: '2027-01-04T15:00:00.000Z'}), CONTEXT).sentAt).toBe(NOW);
+  });
+
+  test('records only the total when an awarded bid is sent again', () => {
+    const bid = buildSentBid({status: 'awarded', sentTotalCents: 300000});
+
+    expect(applySend(bid, CONTEXT)).toEqual({...bid, sentTotalCents: 342078});
+  });
+});
+
+describe('applyRevertToDraft', () => {
+  test('restores the draft after an unconfirmed send', () => {
+    expect(applyRevertToDraft(applySend(buildBid(), CONTEXT))).toEqual(buildBid());
+  });
+
+  test('ignores a confirmed send', () => {
+    expect(applyRevertToDraft(buildSentBid()).status).toBe('active');
+  });
+});
+
+describe('applySnooze', () => {
+  test('restarts the follow-up of an active bid', () => {
+    expect(applySnooze(buildSentBid(), CONTEXT).lastFollowUpAt).toBe(NOW);
+  });
+
+  test('ignores a decided bid', () => {
+    expect(applySnooze(buildSentBid({status: 'lost'}), CONTEXT).lastFollowUpAt).toBeNull();
+  });
+});
