@@ -1,6 +1,6 @@
 import {useRef} from 'react';
 
-const DOUBLE_TAP_INTERVAL_MS = 350;
+export const DOUBLE_TAP_INTERVAL_MS = 350;
 
 /** Wraps `onPress` to ignore the second tap of a double tap, and taps while it is still running. */
 const useSinglePress = onPress => {

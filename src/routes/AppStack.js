@@ -2,10 +2,12 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import useCompany from '~hooks/useCompany';
 import BackupScreen from '~screens/backup/BackupScreen';
 import BidDetailScreen from '~screens/bidDetail/BidDetailScreen';
+import BidRouteGuard from '~screens/bidDetail/BidRouteGuard';
 import BidFormScreen from '~screens/bidForm/BidFormScreen';
 import CompanyProfileScreen from '~screens/company/CompanyProfileScreen';
 import OnboardingScreen from '~screens/company/OnboardingScreen';
 import LineItemEditorScreen from '~screens/lineItems/LineItemEditorScreen';
+import SavedLineItemEditorScreen from '~screens/lineItems/SavedLineItemEditorScreen';
 import SavedLineItemsScreen from '~screens/lineItems/SavedLineItemsScreen';
 import MaterialListScreen from '~screens/materials/MaterialListScreen';
 import QuickRateEditorScreen from '~screens/quickBid/QuickRateEditorScreen';
@@ -22,6 +24,8 @@ import AppTabs from './AppTabs';
 
 const Stack = createNativeStackNavigator();
 
+const renderBidRouteGuard = props => <BidRouteGuard {...props} />;
+
 const AppStack = () => {
   const {profile} = useCompany();
 
@@ -35,12 +39,14 @@ const AppStack = () => {
         options={{animation: 'slide_from_bottom'}}
       />
 
-      <Stack.Screen name="BidForm" component={BidFormScreen} />
-      <Stack.Screen name="BidDetail" component={BidDetailScreen} />
-      <Stack.Screen name="SectionEditor" component={SectionEditorScreen} />
-      <Stack.Screen name="LineItemEditor" component={LineItemEditorScreen} />
-      <Stack.Screen name="MaterialList" component={MaterialListScreen} />
-      <Stack.Screen name="QuotePreview" component={QuotePreviewScreen} />
+      <Stack.Group screenLayout={renderBidRouteGuard}>
+        <Stack.Screen name="BidForm" component={BidFormScreen} />
+        <Stack.Screen name="BidDetail" component={BidDetailScreen} />
+        <Stack.Screen name="SectionEditor" component={SectionEditorScreen} />
+        <Stack.Screen name="LineItemEditor" component={LineItemEditorScreen} />
+        <Stack.Screen name="MaterialList" component={MaterialListScreen} />
+        <Stack.Screen name="QuotePreview" component={QuotePreviewScreen} />
+      </Stack.Group>
 
       <Stack.Screen name="CompanyProfile" component={CompanyProfileScreen} />
       <Stack.Screen name="UnitPrices" component={UnitPricesScreen} />
@@ -50,6 +56,7 @@ const AppStack = () => {
       <Stack.Screen name="QuoteSettings" component={QuoteSettingsScreen} />
       <Stack.Screen name="SectionTemplates" component={SectionTemplatesScreen} />
       <Stack.Screen name="SavedLineItems" component={SavedLineItemsScreen} />
+      <Stack.Screen name="SavedLineItemEditor" component={SavedLineItemEditorScreen} />
       <Stack.Screen name="Subscription" component={SubscriptionStatusScreen} />
       {/* The key changes when a restore ends Onboarding, which closes this screen with it. */}
       <Stack.Screen

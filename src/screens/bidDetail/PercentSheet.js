@@ -1,0 +1,20 @@
+import * as v from 'valibot';
+import {FormSheet, NumberField} from '~components/Form';
+import {formatNumberInput} from '~domain/numbers';
+import {percentInputSchema} from '~domain/schemas/inputs';
+import useValidatedForm from '~hooks/useValidatedForm';
+
+const percentFormSchema = v.object({pct: percentInputSchema});
+
+/** Closes with {pct}. */
+const PercentSheet = ({label, pct, ...sheetProps}) => {
+  const form = useValidatedForm(percentFormSchema, {pct: formatNumberInput(pct)});
+
+  return (
+    <FormSheet form={form} {...sheetProps}>
+      <NumberField form={form} name="pct" label={label} unit="%" autoFocus />
+    </FormSheet>
+  );
+};
+
+export default PercentSheet;

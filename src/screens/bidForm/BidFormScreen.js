@@ -1,0 +1,46 @@
+import {FormScreen, SubmitButton} from '~components/Form';
+import {StackHeader} from '~components/Layout';
+import useBid from '~hooks/useBid';
+import useBidActions from '~hooks/useBidActions';
+import useCreateBid from '~hooks/useCreateBid';
+import useEntitlementGate from '~hooks/useEntitlementGate';
+import useScreenForm from '~hooks/useScreenForm';
+import BidFields from './BidFields';
+import {bidFormSchema, getBidInputs} from './bidForm';
+
+const BidFormScreen = ({navigation, route}) => {
+  const bidId = route.params?.bidId;
+  const {bid} = useBid(bidId);
+  const {editBid} = useBidActions(bidId);
+  const createBid = useCreateBid();
+  const withEntitlement = useEntitlementGate();
+  const form = useScreenForm(bidFormSchema, getBidInputs(bid));
+
+  const saveNewBid = fields => {
+    const newBidId = createBid(fields);
+    form.closeScreen(() => navigation.replace('BidDetail', {bidId: newBidId}));
+  };
+
+  const saveChanges = fields => {
+    editBid(fields);
+    form.closeScreen();
+  };
+
+  const header = bid ? (
+    <StackHeader title="Edit Bid" subtitle={`#${bid.number} · ${bid.customer.name}`} />
+  ) : (
+    <StackHeader title="New Bid" subtitle="A name is enough to start" />
+  );
+
+  return (
+    <FormScreen
+      header={header}
+      footer={
+        <SubmitButton form={form} onSubmit={withEntitlement(bid ? saveChanges : saveNewBid)} />
+      }>
+      <BidFields form={form} isNewBid={!bid} />
+    </FormScreen>
+  );
+};
+
+export default BidFormScreen;
