@@ -79,7 +79,7 @@ const edit = fc.oneof(
   },
   {weight: 3, arbitrary: createEdit('editBid', bidChanges)},
   createEdit('setBidStatus', fc.constantFrom('active', 'awarded', 'lost')),
-  createEdit('markBidSent'),
+  createEdit('markBidSent', fc.constant(TEST_NOW)),
   createEdit('keepBidAsDraft'),
   createEdit('snoozeBid'),
   createEdit('updateBidPrices'),

@@ -47,7 +47,8 @@ export const updateBidPrices = bidId =>
     bid.status === 'draft' ? bid : snapshotSettings(bid, context),
   );
 
-export const markBidSent = bidId => transformBid(bidId, applySend);
+export const markBidSent = (bidId, sentAt = new Date()) =>
+  transformBid(bidId, (bid, {settings}) => applySend(bid, {settings, now: sentAt}));
 
 export const keepBidAsDraft = bidId => transformBid(bidId, applyRevertToDraft);
 

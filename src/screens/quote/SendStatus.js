@@ -1,0 +1,34 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import {Notice, ThemedText} from '~components/Common';
+import UnconfirmedSendNotice from '~components/UnconfirmedSendNotice';
+
+const FAILURE_TITLES = {
+  email: "Couldn't email the quote",
+  text: "Couldn't text the quote",
+  print: "Couldn't print the quote",
+  share: "Couldn't share the quote",
+};
+
+const SendStatus = ({bid, pendingChannel, failedChannel, onDismissFailure}) => {
+  if (pendingChannel) {
+    return (
+      <ThemedText aria-live="polite" variant="caption" color="textSecondary" align="center">
+        Getting your quote ready…
+      </ThemedText>
+    );
+  }
+  if (failedChannel) {
+    return (
+      <Notice
+        tone="error"
+        icon={CircleAlert}
+        title={FAILURE_TITLES[failedChannel]}
+        message="Your bid is unchanged. Try again, or send it another way."
+        onDismiss={onDismissFailure}
+      />
+    );
+  }
+  return <UnconfirmedSendNotice bid={bid} />;
+};
+
+export default SendStatus;
