@@ -7,6 +7,7 @@ import {
 import useEntitlementRefresh from '~hooks/useEntitlementRefresh';
 import useReminderEvents from '~hooks/useReminderEvents';
 import useReminderSync from '~hooks/useReminderSync';
+import useStaleTokenCleanup from '~hooks/useStaleTokenCleanup';
 import useTheme from '~hooks/useTheme';
 import AppStack from './AppStack';
 
@@ -15,6 +16,7 @@ const AppNavigation = () => {
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const navigationRef = useNavigationContainerRef();
   useEntitlementRefresh();
+  useStaleTokenCleanup();
   useReminderSync();
   useReminderEvents(navigationRef);
 
