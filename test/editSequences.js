@@ -18,6 +18,7 @@ import {updateSettings} from '~redux/reducers/settingsSlice';
 import defaultRates from './fixtures/default-rates.json';
 import {FORMAT_1_DATA} from './fixtures/format1';
 import {getUserData} from './launchStore';
+import {TEST_NOW} from './builders';
 
 const SECTIONS = FORMAT_1_DATA.bids.flatMap(bid => bid.sections);
 
