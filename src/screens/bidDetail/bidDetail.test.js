@@ -1,0 +1,189 @@
+import {screen} from '@testing-library/react-native';
+import {SAMPLE_JOB} from '~dev/sampleData';
+import {pressButtons, renderBidDetail} from '~test/bidDetailActions';
+import {buildBid, buildSection} from '~test/builders';
+import {renderApp} from '~test/renderApp';
+import {fillField, pressButton} from '~test/userActions';
+
+const getHeading = name => screen.getByRole('heading', {name});
+
+describe('the bid form', () => {
+  test('stores every field without surrounding spaces', async () => {
+    const {store} = await renderApp({bids: [buildBid()]});
+    await pressButton('New Bid');
+    await fillField('Customer name', ' Okafor ');
+    await fillField('Phone', '614 555 0101');
+    await fillField('Email', 'okafor@example.com ');
+    await fillField('Job name', 'Patio');
+    await fillField('Site address', '9 Elm St');
+    await fillField('Note to customer', 'Starts Monday');
+    await fillField('Private notes', 'Gate code 4412');
+
+    await pressButton('Save');
+
+    expect(Object.values(store.getState().bids.entities).at(-1)).toMatchObject({
+      customer: {
+        name: 'Okafor',
+        phone: '614 555 0101',
+        email: 'okafor@example.com',
+        siteAddress: '9 Elm St',
+      },
+      jobName: 'Patio',
+      customerNote: 'Starts Monday',
+      notes: 'Gate code 4412',
+    });
+  });
+
+  test('is replaced by the new bid, so Back returns to the list', async () => {
+    await renderApp({bids: [buildBid()]});
+    await pressButton('New Bid');
+    await fillField('Customer name', 'Okafor');
+
+    await pressButtons('Save', 'Back');
+
+    expect(screen.getByRole('button', {name: /^Alvarez/})).toBeOnTheScreen();
+  });
+
+  test('blocks Save for an incomplete email', async () => {
+    await renderBidDetail(buildBid());
+    await pressButton('Edit customer');
+
+    await fillField('Email', 'alvarez@');
+
+    expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled();
+  });
+
+  test('shows an edit on Bid Detail', async () => {
+    await renderBidDetail(buildBid());
+    await pressButtons('More actions', 'Edit details');
+    await fillField('Private notes', 'Gate code 4412');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Gate code 4412')).toBeOnTheScreen();
+  });
+});
+
+describe('the estimate', () => {
+  test('shows the total and metrics of a job', async () => {
+    await renderBidDetail(buildBid(SAMPLE_JOB));
+
+    expect(getHeading('$16,663.90')).toBeOnTheScreen();
+    expect(screen.getByLabelText('$14.11 per ft²')).toBeOnTheScreen();
+    expect(screen.getByLabelText('15.25 yd³ to order')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your profit · 26% margin, $4,066.14')).toBeOnTheScreen();
+  });
+
+  test('expands a category to its lines', async () => {
+    await renderBidDetail(buildBid(SAMPLE_JOB));
+
+    await pressButton('Rebar, 77 sticks, $1,003.00');
+
+    expect(screen.getByLabelText('#4 · 62 sticks × $14.00, $868.00')).toBeOnTheScreen();
+  });
+
+  test('asks for a section when it has none', async () => {
+    await renderBidDetail(buildBid({sections: []}));
+
+    expect(getHeading('Measure the job')).toBeOnTheScreen();
+  });
+
+  test('marks a section of which only the area is known', async () => {
+    await renderBidDetail(buildBid({sections: [buildSection({isMeasured: false})]}));
+
+    expect(screen.getByText('Not measured yet · 4 in · 600 ft²')).toBeOnTheScreen();
+  });
+
+  test('shows what the minimum job charge adds', async () => {
+    await renderBidDetail(buildBid(), {settings: {rates: {minimumJobCents: 400000}}});
+
+    expect(screen.getByLabelText('Minimum job charge, $579.22')).toBeOnTheScreen();
+  });
+
+  test('names the starting values that are not reviewed', async () => {
+    await renderBidDetail(buildBid(), {settings: {hasReviewedProductionRates: true}});
+
+    expect(screen.getByText(/^Your prices are starting values/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Markup', '20', 'Markup, 20%, $506.78'],
+    ['Tax', '8,875', 'Tax, 8.875%, $303.59'],
+    ['Deposit', '0', 'Deposit, 0%, $0.00'],
+  ])('sets %s to %s', async (label, text, expectedName) => {
+    await renderBidDetail(buildBid());
+    await pressButton(label);
+    await fillField(label, text);
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', {name: expectedName})).toBeOnTheScreen();
+  });
+});
+
+describe('a price override', () => {
+  test('shows a loss before it is saved', async () => {
+    await renderBidDetail(buildBid());
+    await pressButton('Set your own price');
+
+    await fillField('Price before tax', '2,500');
+
+    expect(screen.getByLabelText('Your loss, -$33.91')).toBeOnTheScreen();
+  });
+
+  test('sets the price before tax', async () => {
+    await renderBidDetail(buildBid({taxPct: 10}));
+    await pressButton('Set your own price');
+    await fillField('Price before tax', '$3,300');
+
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Your price adjustment, -$120.78')).toBeOnTheScreen();
+    expect(getHeading('$3,630.00')).toBeOnTheScreen();
+  });
+
+  test('can return to the calculated price', async () => {
+    await renderBidDetail(buildBid({priceOverrideCents: 400000}));
+
+    await pressButtons('Change your price', 'Use calculated price, $3,420.78');
+
+    expect(getHeading('$3,420.78')).toBeOnTheScreen();
+  });
+
+  test('is cleared by a new markup', async () => {
+    await renderBidDetail(buildBid({priceOverrideCents: 400000}));
+    await pressButton('Markup');
+    await fillField('Markup', '20');
+
+    await pressButton('Save');
+
+    expect(getHeading('$3,040.69')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Keep my price, $4,000.00', '$4,000.00'],
+    ['Use calculated price, $3,623.28', '$3,623.28'],
+  ])('after a change of scope and "%s" leaves %s', async (answer, expectedTotal) => {
+    await renderBidDetail(buildBid({priceOverrideCents: 400000}));
+    await pressButton('Add Extra');
+    await fillField('Name', 'Permit');
+    await fillField('Unit cost', '150');
+
+    await pressButtons('Save', answer);
+
+    expect(getHeading(expectedTotal)).toBeOnTheScreen();
+  });
+});
+
+test('opens the dialer, messages, mail and the map for the customer', async () => {
+  const {services} = await renderBidDetail(buildBid(SAMPLE_JOB));
+
+  await pressButtons('Call Alvarez', 'Text Alvarez', 'Email Alvarez', /^Map/);
+
+  expect(services.links.opened).toEqual([
+    {method: 'openDialer', target: '(614) 555-0177'},
+    {method: 'openSms', target: '(614) 555-0177'},
+    {method: 'openMail', target: 'alvarez@example.com'},
+    {method: 'openMap', target: '118 Birch Lane, Columbus, OH'},
+  ]);
+});

@@ -1,0 +1,252 @@
+import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {createFakeServices} from '~dev/fakes/createFakeServices';
+import {deleteBid, selectBids} from '~redux/reducers/bidsSlice';
+import {pressButtons, renderBidDetail} from '~test/bidDetailActions';
+import {buildBid, buildLineItem, buildSentBid} from '~test/builders';
+import {advanceTime, relaunchApp, renderApp} from '~test/renderApp';
+import {fillField, openSetting, openTab, pressButton} from '~test/userActions';
+
+const EIGHT_DAYS_AGO = '2027-02-22T15:00:00.000Z';
+const WITH_HIGHER_PRICE = {settings: {rates: {concretePerYdCents: 19500}}};
+const PAYWALL_TITLE = 'Your free trial has ended';
+
+const getHeading = name => screen.getByRole('heading', {name});
+
+/** Unlike `pressButton`, it does not wait, so the next press completes a double tap. */
+const pressWithoutDelay = name => userEvent.press(screen.getByRole('button', {name}));
+
+const expireTrial = () => jest.setSystemTime(new Date('2027-03-20T15:00:00.000Z'));
+
+describe('status', () => {
+  test('marks a draft active', async () => {
+    await renderBidDetail(buildBid());
+
+    await pressButton('Mark Active');
+
+    expect(screen.getByText('Sent today. Follow up on Mar 9.')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Mark Awarded', 'Awarded on Mar 2'],
+    ['Mark Lost', 'Lost on Mar 2'],
+  ])('%s shows "%s"', async (name, expectedText) => {
+    await renderBidDetail(buildSentBid());
+
+    await pressButton(name);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('reopens a lost bid', async () => {
+    const {getBid} = await renderBidDetail(buildSentBid({status: 'lost'}));
+
+    await pressButton('Reopen');
+
+    expect(getBid().status).toBe('active');
+  });
+
+  test.each([
+    ['Mark Active', buildBid()],
+    ['Reopen', buildSentBid({status: 'awarded'})],
+    ['Snooze', buildSentBid({sentAt: EIGHT_DAYS_AGO})],
+  ])('a double tap on %s does not press Mark Lost', async (name, bid) => {
+    const {getBid} = await renderBidDetail(bid);
+
+    await pressWithoutDelay(name);
+    await pressButton('Mark Lost');
+
+    expect(getBid().status).toBe('active');
+  });
+});
+
+describe('notices', () => {
+  test('asks for a follow-up on an overdue bid', async () => {
+    await renderBidDetail(buildSentBid({sentAt: EIGHT_DAYS_AGO}));
+
+    expect(screen.getByText('Sent 8 days ago. Time to follow up.')).toBeOnTheScreen();
+  });
+
+  test('Snooze moves the follow-up a week ahead', async () => {
+    await renderBidDetail(buildSentBid({sentAt: EIGHT_DAYS_AGO}));
+
+    await pressButton('Snooze');
+
+    expect(screen.getByText('Sent 8 days ago. Follow up on Mar 9.')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Not sent? Keep as draft', 'draft'],
+    ['Dismiss', 'active'],
+  ])('"%s" leaves an unconfirmed send as %s', async (name, status) => {
+    const {getBid} = await renderBidDetail(buildSentBid({isSendUnconfirmed: true}));
+
+    await pressButton(name);
+
+    expect(getBid()).toMatchObject({status, isSendUnconfirmed: false});
+  });
+
+  test('says that reminders are off on an active bid', async () => {
+    const services = createFakeServices();
+    services.notifications.permission = 'denied';
+
+    await renderBidDetail(buildSentBid(), {services});
+
+    expect(screen.getByText('Reminders are off')).toBeOnTheScreen();
+  });
+});
+
+describe('sent prices', () => {
+  test('a new price in Settings does not change a sent quote', async () => {
+    await renderBidDetail(buildBid());
+    await pressButtons('Mark Active', 'Back');
+
+    await openSetting('Unit prices');
+    await fillField('Ready-mix', '195');
+    await pressButton('Save');
+    await openTab('Bids');
+    await pressButton(/^Alvarez/);
+
+    expect(getHeading('$3,420.78')).toBeOnTheScreen();
+    expect(screen.getByText('Prices as sent on Mar 2')).toBeOnTheScreen();
+    expect(screen.getByText('Update to current prices')).toBeOnTheScreen();
+  });
+
+  test('Update to current prices shows both totals before it changes anything', async () => {
+    const {getBid} = await renderBidDetail(buildSentBid(), WITH_HIGHER_PRICE);
+
+    await pressButton('Update to current prices');
+
+    expect(screen.getByText(/from \$3,420\.78 to \$3,572\.65/)).toBeOnTheScreen();
+    expect(getBid().totals.totalCents).toBe(342078);
+  });
+
+  test('an updated total says what was sent', async () => {
+    await renderBidDetail(buildSentBid(), WITH_HIGHER_PRICE);
+
+    await pressButtons('Update to current prices', 'Update prices');
+
+    expect(getHeading('$3,572.65')).toBeOnTheScreen();
+    expect(screen.getByText('Changed since you sent it at $3,420.78')).toBeOnTheScreen();
+  });
+});
+
+describe('creating and deleting', () => {
+  test('a double tap on Save makes one bid', async () => {
+    const {store} = await renderApp({bids: [buildBid()]});
+    await pressButton('New Bid');
+    await fillField('Customer name', 'Okafor');
+    const saveButton = screen.getByRole('button', {name: 'Save'});
+
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+    await advanceTime(400);
+
+    expect(selectBids(store.getState()).map(bid => bid.customer.name)).toEqual([
+      'Alvarez',
+      'Okafor',
+    ]);
+  });
+
+  test("a deleted bid's number is not reused after a relaunch", async () => {
+    const {services} = await renderBidDetail(buildBid());
+    await pressButtons('More actions', 'Duplicate', 'More actions', 'Delete', 'Delete bid');
+    await relaunchApp(services);
+
+    await pressButtons(/^Alvarez/, 'More actions', 'Duplicate');
+
+    expect(screen.getByText('#3 · Driveway')).toBeOnTheScreen();
+  });
+
+  test('Cancel keeps a bid', async () => {
+    const {getBid} = await renderBidDetail(buildBid());
+
+    await pressButtons('More actions', 'Delete', 'Cancel');
+
+    expect(getBid()).toEqual(buildBid());
+  });
+
+  test.each(['Edit customer', 'Add Section', 'Add Extra', 'Material List', 'Preview Quote'])(
+    'the screen behind %s says when its bid is deleted',
+    async name => {
+      const {store} = await renderBidDetail(buildBid());
+      await pressButton(name);
+
+      await act(async () => store.dispatch(deleteBid('bid-1')));
+
+      expect(getHeading('This bid was deleted')).toBeOnTheScreen();
+    },
+  );
+});
+
+describe('without an entitlement', () => {
+  const ACTIVE_BID = buildSentBid({
+    sentAt: EIGHT_DAYS_AGO,
+    sentTotalCents: 300000,
+    isSendUnconfirmed: true,
+    lineItems: [buildLineItem()],
+  });
+
+  test.each([
+    [['Mark Active'], buildBid()],
+    [['Reopen'], buildSentBid({status: 'lost'})],
+    [['Mark Awarded'], ACTIVE_BID],
+    [['Mark Lost'], ACTIVE_BID],
+    [['Snooze'], ACTIVE_BID],
+    [['Not sent? Keep as draft'], ACTIVE_BID],
+    [['Send again'], ACTIVE_BID],
+    [['Add Section'], ACTIVE_BID],
+    [['Slab'], ACTIVE_BID],
+    [['Add Extra'], ACTIVE_BID],
+    [['City permit'], ACTIVE_BID],
+    [['Markup'], ACTIVE_BID],
+    [['Tax'], ACTIVE_BID],
+    [['Deposit'], ACTIVE_BID],
+    [['Set your own price'], ACTIVE_BID],
+    [['Update to current prices'], ACTIVE_BID],
+    [['Edit customer'], ACTIVE_BID],
+    [['More actions', 'Edit details'], ACTIVE_BID],
+    [['More actions', 'Duplicate'], ACTIVE_BID],
+    [['Back', 'New Bid'], ACTIVE_BID],
+  ])('%j opens the Paywall and changes no bid', async (names, bid) => {
+    const {store} = await renderBidDetail(bid, WITH_HIGHER_PRICE);
+    expireTrial();
+
+    await pressButtons(...names);
+
+    expect(getHeading(PAYWALL_TITLE)).toBeOnTheScreen();
+    expect(selectBids(store.getState())).toEqual([bid]);
+  });
+
+  test.each([
+    ['Edit customer', 'Customer name'],
+    ['City permit', 'Name'],
+  ])('the form behind %s keeps its input when Save opens the Paywall', async (name, label) => {
+    const {getBid} = await renderBidDetail(ACTIVE_BID);
+    await pressButton(name);
+    await fillField(label, 'Okafor');
+    expireTrial();
+
+    await pressButtons('Save', 'Close');
+
+    expect(screen.getByLabelText(label)).toHaveDisplayValue('Okafor');
+    expect(getBid()).toEqual(ACTIVE_BID);
+  });
+
+  test('a bid and its cost lines can be viewed', async () => {
+    await renderApp({bids: [buildBid()]});
+    expireTrial();
+
+    await pressButtons(/^Alvarez/, /^Concrete/);
+
+    expect(screen.getByText('Ready-mix · 7.5 yd³ × $180.00')).toBeOnTheScreen();
+  });
+
+  test('a bid can be deleted', async () => {
+    await renderBidDetail(buildBid());
+    expireTrial();
+
+    await pressButtons('More actions', 'Delete', 'Delete bid');
+
+    expect(screen.getByText('No bids yet')).toBeOnTheScreen();
+  });
+});
