@@ -8,6 +8,6 @@ const formatBackupDay = (createdAt, now) =>
     ? formatShortDate(createdAt, now)
     : formatAge(createdAt, now);
 
-/** "yesterday, 5:42 PM" */
+/** "yesterday, 5:42 PM", with a no-break space inside the time. */
 export const formatBackupTime = (createdAt, now) =>
-  `${formatBackupDay(createdAt, now)}, ${format(createdAt, 'h:mm a')}`;
+  `${formatBackupDay(createdAt, now)}, ${format(createdAt, 'h:mm\u00a0a')}`;

@@ -17,5 +17,15 @@ export const emailFormSchema = v.object({
   ),
 });
 
-/** Takes the code's digits from typed or pasted text such as "Code: 012 345". */
-export const extractCodeDigits = text => text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+const extractDigits = text => text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+
+/**
+ * Returns the code in a field's `text`, which may be pasted: "Code: 012 345". A whole code added
+ * to `previousCode`, or any digit added to a full one, replaces it.
+ */
+export const parseCodeInput = (text, previousCode) => {
+  const addedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : '';
+  const addedDigits = extractDigits(addedText);
+  const overflowsField = previousCode.length + addedDigits.length > CODE_LENGTH;
+  return overflowsField ? addedDigits : extractDigits(text);
+};

@@ -2,7 +2,7 @@ import {useLayoutEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {OtpInput} from 'react-native-otp-entry';
 import {ThemedText} from '~components/Common';
-import {CODE_LENGTH, extractCodeDigits} from '~domain/backup/signIn';
+import {CODE_LENGTH, parseCodeInput} from '~domain/backup/signIn';
 import useTheme from '~hooks/useTheme';
 import useThemedStyles from '~hooks/useThemedStyles';
 import {MAX_FONT_SCALE, radii, spacing, typography} from '~theme';
@@ -16,7 +16,7 @@ const CodeField = ({code, isWrong, autoFocus, onChange}) => {
   useLayoutEffect(() => inputRef.current.setValue(code), [code]);
 
   const changeText = text => {
-    const nextCode = extractCodeDigits(text);
+    const nextCode = parseCodeInput(text, code);
     if (nextCode !== code) {
       onChange(nextCode);
     }

@@ -7,14 +7,18 @@ import {CODE_LENGTH} from '~domain/backup/signIn';
 import BackupHeader from './BackupHeader';
 import CodeField from './CodeField';
 import ErrorNotice from './ErrorNotice';
+import ResendButton from './ResendButton';
 import StepHeading from './StepHeading';
 
 const CodeStep = ({signIn}) => {
-  const {email, isCodeSent, pendingAction, error, resendWaitSeconds} = signIn;
+  const {email, isCodeSent, pendingAction, error} = signIn;
   const [code, setCode] = useState('');
   const isCodeWrong = error?.code === 'invalid_code';
 
   const changeCode = nextCode => {
+    if (pendingAction) {
+      return;
+    }
     setCode(nextCode);
     signIn.clearError();
     if (nextCode.length === CODE_LENGTH) {
@@ -27,28 +31,24 @@ const CodeStep = ({signIn}) => {
     return signIn.sendCode(email);
   };
 
-  const resendButton = (
-    <Button
-      label={
-        resendWaitSeconds > 0 ? `Send a new code in ${resendWaitSeconds} s` : 'Send a new code'
-      }
-      variant={isCodeSent ? 'link' : 'primary'}
-      isBusy={pendingAction === 'send'}
-      isDisabled={resendWaitSeconds > 0}
-      onPress={sendNewCode}
-    />
-  );
-  const signInButton = (
-    <Button
-      label="Sign in"
-      isBusy={pendingAction === 'verify'}
-      isDisabled={code.length < CODE_LENGTH || isCodeWrong}
-      onPress={() => signIn.verifyCode(code)}
-    />
+  const footer = (
+    <>
+      {error && !isCodeWrong && <ErrorNotice error={error} />}
+      {isCodeSent ? (
+        <Button
+          label="Sign in"
+          isBusy={pendingAction === 'verify'}
+          isDisabled={code.length < CODE_LENGTH || isCodeWrong}
+          onPress={() => signIn.verifyCode(code)}
+        />
+      ) : (
+        <ResendButton signIn={signIn} variant="primary" onPress={sendNewCode} />
+      )}
+    </>
   );
 
   return (
-    <FormScreen header={<BackupHeader />} footer={isCodeSent ? signInButton : resendButton}>
+    <FormScreen header={<BackupHeader />} footer={footer}>
       <StepHeading icon={Mail} title={isCodeSent ? 'Check your email' : 'Sign in again'}>
         <View>
           <ThemedText color="textSecondary">
@@ -59,10 +59,16 @@ const CodeStep = ({signIn}) => {
           <ThemedText variant="strong">{email}</ThemedText>
         </View>
       </StepHeading>
-      <CodeField code={code} isWrong={isCodeWrong} autoFocus={isCodeSent} onChange={changeCode} />
-      {error && !isCodeWrong && <ErrorNotice error={error} />}
+      {/* The key remounts the field, so that it takes the focus once a code is sent. */}
+      <CodeField
+        key={isCodeSent}
+        code={code}
+        isWrong={isCodeWrong}
+        autoFocus={isCodeSent}
+        onChange={changeCode}
+      />
       <View>
-        {isCodeSent && resendButton}
+        {isCodeSent && <ResendButton signIn={signIn} variant="link" onPress={sendNewCode} />}
         <Button label="Use a different email" variant="link" onPress={signIn.changeEmail} />
       </View>
     </FormScreen>

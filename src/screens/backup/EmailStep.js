@@ -17,12 +17,15 @@ const EmailStep = ({signIn}) => {
     <FormScreen
       header={<BackupHeader />}
       footer={
-        <SubmitButton
-          form={form}
-          label="Email me a code"
-          isBusy={signIn.pendingAction === 'send'}
-          onSubmit={sendCode}
-        />
+        <>
+          {signIn.error && <ErrorNotice error={signIn.error} />}
+          <SubmitButton
+            form={form}
+            label="Email me a code"
+            isBusy={signIn.pendingAction === 'send'}
+            onSubmit={sendCode}
+          />
+        </>
       }>
       <StepHeading
         icon={CloudUpload}
@@ -44,7 +47,6 @@ const EmailStep = ({signIn}) => {
         onSubmitEditing={form.handleSubmit(sendCode)}
         {...EMAIL_INPUT_PROPS}
       />
-      {signIn.error && <ErrorNotice error={signIn.error} />}
     </FormScreen>
   );
 };

@@ -34,7 +34,7 @@ const LastBackupCard = ({onBackUp}) => {
       <StatusCard
         icon={CloudOff}
         tone="warning"
-        title="This phone isn't backed up yet"
+        title="This phone isn't backed up"
         message={`Back up your ${localBids}settings`}>
         {backUpButton}
       </StatusCard>
