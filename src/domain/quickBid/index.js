@@ -1,0 +1,8 @@
+export {buildQuickBidDraft, calculateOrder} from './draft';
+export {
+  createQuickRateFormSchema,
+  getQuickBidInputs,
+  getQuickRateInputs,
+  quickBidFormSchema,
+} from './forms';
+export {priceQuickBid} from './price';

@@ -1,0 +1,38 @@
+import {ThemedText} from '~components/Common';
+import {HeaderPanel, TabHeader} from '~components/Layout';
+import {formatArea, formatMoney} from '~domain/numbers';
+import useIsKeyboardVisible from '~hooks/useIsKeyboardVisible';
+
+const describePrice = ({areaSqft, pricePerSqftCents}, isTaxed) =>
+  `${formatArea(areaSqft)} at ${formatMoney(pricePerSqftCents)} per ft²${isTaxed ? ', before tax' : ''}`;
+
+const QuickBidHeader = ({price, isTaxed}) => {
+  // A small phone needs the subtitle's line for the focused field.
+  const isKeyboardVisible = useIsKeyboardVisible();
+
+  return (
+    <TabHeader
+      title="Quick Bid"
+      subtitle={isKeyboardVisible ? '' : 'A number for the customer, right now'}>
+      <HeaderPanel accessible aria-live="polite">
+        <ThemedText
+          variant="display"
+          color={price ? 'onHeader' : 'onHeaderSecondary'}
+          numberOfLines={1}
+          adjustsFontSizeToFit>
+          {price ? formatMoney(price.totalCents) : '$ —'}
+        </ThemedText>
+        <ThemedText color="onHeaderSecondary">
+          {price ? describePrice(price, isTaxed) : 'Enter the size and price'}
+        </ThemedText>
+        {price?.isMinimumCharge && (
+          <ThemedText variant="label" color="accent">
+            Minimum job charge applies
+          </ThemedText>
+        )}
+      </HeaderPanel>
+    </TabHeader>
+  );
+};
+
+export default QuickBidHeader;
