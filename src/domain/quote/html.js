@@ -8,6 +8,9 @@ const CONTENT_SECURITY_POLICY =
 
 const DRAWING_SIZE = {width: 76, height: 64};
 
+// In characters. A longer note starts below the totals instead of beside them.
+const MAX_SIDE_NOTE_LENGTH = 400;
+
 const renderParagraph = text => safeHtml`<p>${text}</p>`;
 
 const renderHeader = ({company, title, date, validity}) => safeHtml`
@@ -16,7 +19,7 @@ const renderHeader = ({company, title, date, validity}) => safeHtml`
     <div class="company">
       <h1>${company.name}</h1>
       <p>${company.address}</p>
-      <p>${company.contacts.map(contact => safeHtml`<span class="contact">${contact}</span>`)}</p>
+      <div class="contacts">${company.contacts.map(renderParagraph)}</div>
     </div>
     <div class="reference">
       <h1>${title}</h1>
@@ -72,7 +75,7 @@ const renderTotals = ({taxLines, total, deposit}) => safeHtml`
   </section>`;
 
 const renderNote = ({heading, text}) => safeHtml`
-  <section class="note">
+  <section class="note ${text.length > MAX_SIDE_NOTE_LENGTH ? 'full-width' : ''}">
     <h2>${heading}</h2>
     <p>${text}</p>
   </section>`;

@@ -56,9 +56,13 @@ export const buildStylesheet = colors => `
   header {border-bottom: 3px solid ${colors.primary}; display: flex; gap: 18px; padding-bottom: 22px}
   .logo {align-self: flex-start; flex: none; max-height: 72px; max-width: 160px}
   .company, .party, .scope {flex: 1; min-width: 0}
-  .contact {display: inline-block; max-width: 100%}
-  .contact:not(:last-child)::after {content: ' · '}
   .reference {text-align: right}
+
+  /* Each contact follows a separator, which is clipped at the start of a line. */
+  .company {overflow: hidden}
+  .contacts {display: flex; flex-wrap: wrap; margin-left: -12px}
+  .contacts p {min-width: 0; padding-left: 12px}
+  .contacts p::before {content: '·'; float: left; margin-left: -7px}
 
   .overview {align-items: flex-start; display: flex; gap: 24px; padding: 22px 0}
   .party h3 {font-size: 17px; line-height: 24px}
