@@ -92,8 +92,8 @@ describe('on Android', () => {
     const {notification} = await scheduleReminder('android');
 
     expect(notification).toMatchObject({
-      title: 'Follow up with A &amp; B &lt;West>',
-      body: 'Cracks &lt;1/8"',
+      title: 'Follow up with A &amp; B &lt;West&gt;',
+      body: 'Cracks &lt;1/8&quot;',
     });
   });
 

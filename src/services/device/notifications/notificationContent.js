@@ -1,4 +1,5 @@
 import {AndroidImportance} from '@notifee/react-native';
+import escapeHtml from 'escape-html';
 import {Platform} from 'react-native';
 
 export const SNOOZE_ACTION = {id: 'snooze', title: 'Snooze'};
@@ -13,8 +14,7 @@ export const ANDROID_CHANNEL = {
 export const IOS_CATEGORY = {id: 'follow-up', actions: [SNOOZE_ACTION]};
 
 // Android parses the title and body as HTML, which would drop part of a name such as "A <B> C".
-const escapeText = text =>
-  Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
+const escapeText = text => (Platform.OS === 'android' ? escapeHtml(text) : text);
 
 export const buildNotification = ({id, fireAt, title, body}) => ({
   id,
