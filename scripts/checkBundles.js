@@ -32,6 +32,7 @@ const buildBundle = platform => {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    `--assets-dest=${OUTPUT_DIRECTORY}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
