@@ -1,21 +1,22 @@
-const NON_ASCII_PATTERN = /[^ -~]+/g;
-const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
-const APOSTROPHE_PATTERN = /['‘’ʼ`´]/g;
+// Any character outside printable ASCII, and the straight apostrophe.
+const SPECIAL_CHARACTER_PATTERN = /[^ -&(-~]/g;
+// Combining accents, and every form of the apostrophe.
+const IGNORED_CHARACTER_PATTERN = /[\u0300-\u036f'‘’ʼ´]/g;
 const TERM_SEPARATOR_PATTERN = /[\s,.-]+/;
 const BID_NUMBER_PATTERN = /^#\d+$/;
 
-// Unicode has no decomposition for a letter with a stroke.
-const removeAccents = text =>
-  text
-    .normalize('NFD')
-    .replace(COMBINING_MARK_PATTERN, '')
-    .replaceAll('ø', 'o')
-    .replaceAll('ł', 'l')
-    .replaceAll('đ', 'd');
+// A cache, because `normalize` is slow. It starts with letters that Unicode does not decompose.
+const normalizedCharacters = {ø: 'o', ł: 'l', đ: 'd'};
 
-// `normalize` is slow, so it runs only on the few characters that can need it.
+const normalizeCharacter = character => {
+  normalizedCharacters[character] ??= character
+    .normalize('NFD')
+    .replace(IGNORED_CHARACTER_PATTERN, '');
+  return normalizedCharacters[character];
+};
+
 const normalizeText = text =>
-  text.toLowerCase().replace(APOSTROPHE_PATTERN, '').replace(NON_ASCII_PATTERN, removeAccents);
+  text.toLowerCase().replace(SPECIAL_CHARACTER_PATTERN, normalizeCharacter);
 
 // Bids are immutable, so an edited bid is a new key. The first search fills the cache.
 const searchTextByBid = new WeakMap();

@@ -1,6 +1,7 @@
 import {Columns, GroupHeading} from '~components/Common';
 import {FormScreen, NOTE_INPUT_PROPS, NumberField, SubmitButton, TextField} from '~components/Form';
 import {StackHeader} from '~components/Layout';
+import RemindersOffNotice from '~components/RemindersOffNotice';
 import useScreenForm from '~hooks/useScreenForm';
 import useSettings from '~hooks/useSettings';
 import useToast from '~hooks/useToast';
@@ -38,6 +39,7 @@ const QuoteSettingsScreen = () => {
         label="Follow-up reminder"
         unit="days after sending"
       />
+      <RemindersOffNotice />
 
       <GroupHeading
         title="On the quote"
