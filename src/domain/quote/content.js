@@ -1,7 +1,7 @@
-import {applySend, getQuoteExpiresAt} from '../bids';
+import {applySend, calculateDepositCents, getQuoteExpiresAt} from '../bids';
 import {formatLongDate} from '../dates';
 import {splitPrice} from '../estimate';
-import {calculatePercentCents, formatMoney, formatNumber, formatPercent} from '../numbers';
+import {formatMoney, formatNumber, formatPercent} from '../numbers';
 import {describeSectionScope, getSectionTitle} from '../sections';
 
 const joinPresent = (texts, separator) => texts.filter(Boolean).join(separator);
@@ -63,7 +63,7 @@ const describeDeposit = ({depositPct, totals}) =>
   depositPct > 0
     ? createAmountLine(
         `Deposit to schedule (${formatPercent(depositPct)})`,
-        calculatePercentCents(totals.totalCents, depositPct),
+        calculateDepositCents(totals, depositPct),
       )
     : null;
 
