@@ -1,4 +1,5 @@
 import {act, screen, within} from '@testing-library/react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {deleteBid, selectBids} from '~redux/reducers/bidsSlice';
 import {createBid, editBid} from '~redux/reducers/bidThunks';
 import {buildBid, buildEntitlement, buildSentBid} from '~test/builders';
@@ -46,7 +47,7 @@ describe('the header', () => {
   test("shows the trial's days while no bid is active", async () => {
     await renderApp();
 
-    expect(screen.getByText('Free trial, 7 days left')).toBeOnTheScreen();
+    expect(screen.getByText('7 days left in your free trial')).toBeOnTheScreen();
   });
 });
 
@@ -165,6 +166,23 @@ describe('a search', () => {
     await pressButton('Close search');
 
     expect(getListedCustomers()).toEqual(['Chen']);
+  });
+});
+
+describe('a search with the keyboard open', () => {
+  const setKeyboardVisible = isVisible =>
+    useKeyboardState.mockImplementation(selector => selector({isVisible}));
+
+  beforeEach(() => setKeyboardVisible(true));
+  afterEach(() => setKeyboardVisible(false));
+
+  test('gives the room of the win rate and the filters to the results', async () => {
+    await renderApp({bids: BIDS});
+
+    await searchFor('chen');
+
+    expect(screen.queryByLabelText(/^Win rate/)).toBeNull();
+    expect(screen.queryByRole('radio', {name: 'All'})).toBeNull();
   });
 });
 

@@ -1,4 +1,7 @@
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {formatAge} from '../dates';
+import {formatCount, formatWholeDollars} from '../numbers';
+import {getSubscriptionStatus} from '../subscription/entitlement';
 
 export const STATUS_LABELS = {draft: 'Draft', active: 'Active', awarded: 'Awarded', lost: 'Lost'};
 
@@ -11,4 +14,17 @@ export const describeBidAge = (bid, now) => {
     return `Sent ${formatAge(bid.sentAt, now)}`;
   }
   return `Decided ${formatAge(bid.decidedAt, now)}`;
+};
+
+export const getListSubtitle = ({countByStatus, activeTotalCents}, entitlement, now) => {
+  if (countByStatus.active > 0) {
+    return `${formatWholeDollars(activeTotalCents)} waiting on an answer`;
+  }
+  if (getSubscriptionStatus(entitlement, now) !== 'trial') {
+    return 'No quotes waiting';
+  }
+  const dayCount = differenceInCalendarDays(entitlement.expiresAt, now);
+  return dayCount < 1
+    ? 'Your free trial ends today'
+    : `${formatCount(dayCount, 'day')} left in your free trial`;
 };

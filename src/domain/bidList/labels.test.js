@@ -1,5 +1,6 @@
-import {TEST_NOW} from '~test/builders';
-import {describeBidAge} from './labels';
+import {buildEntitlement, TEST_NOW} from '~test/builders';
+import {describeBidAge, getListSubtitle} from './labels';
+import {summarizeBids} from './summary';
 
 const DATES = {
   createdAt: '2027-02-20T15:00:00.000Z',
@@ -13,4 +14,14 @@ test.each([
   ['awarded', 'Decided yesterday'],
 ])('the age of a bid with status %s is "%s"', (status, expectedAge) => {
   expect(describeBidAge({...DATES, status}, TEST_NOW)).toBe(expectedAge);
+});
+
+test.each([
+  [{expiresAt: '2027-03-03T15:00:00.000Z'}, '1 day left in your free trial'],
+  [{expiresAt: '2027-03-02T20:00:00.000Z'}, 'Your free trial ends today'],
+  [{expiresAt: '2027-04-02T15:00:00.000Z', inTrial: false}, 'No quotes waiting'],
+])('without active bids, the subtitle for %j is "%s"', (fields, expectedSubtitle) => {
+  expect(getListSubtitle(summarizeBids([]), buildEntitlement(fields), TEST_NOW)).toBe(
+    expectedSubtitle,
+  );
 });

@@ -2,19 +2,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import {IconButton} from '~components/Common';
 import {TabHeader} from '~components/Layout';
-import {formatWholeDollars} from '~domain/numbers';
+import {getListSubtitle} from '~domain/bidList';
 import useSubscription from '~hooks/useSubscription';
 import WinRatePanel from './WinRatePanel';
 
-const getSubtitle = ({countByStatus, activeTotalCents}, subscription) => {
-  if (countByStatus.active > 0) {
-    return `${formatWholeDollars(activeTotalCents)} waiting on an answer`;
-  }
-  return subscription.status === 'trial' ? subscription.summary : 'Nothing waiting on an answer';
-};
-
-const BidsHeader = ({summary, onSearch, onCreateBid}) => {
-  const subscription = useSubscription();
+const BidsHeader = ({summary, now, onSearch, onCreateBid}) => {
+  const {entitlement} = useSubscription();
 
   const actions = (
     <>
@@ -26,7 +19,7 @@ const BidsHeader = ({summary, onSearch, onCreateBid}) => {
   );
 
   return (
-    <TabHeader title="Bids" subtitle={getSubtitle(summary, subscription)} actions={actions}>
+    <TabHeader title="Bids" subtitle={getListSubtitle(summary, entitlement, now)} actions={actions}>
       <WinRatePanel summary={summary} />
     </TabHeader>
   );

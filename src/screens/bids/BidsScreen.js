@@ -35,7 +35,7 @@ const BidsScreen = ({navigation}) => {
       {isSearching && hasBids ? (
         <SearchHeader query={query} onChangeQuery={setQuery} onClose={resetCriteria} />
       ) : (
-        <BidsHeader summary={summary} onSearch={openSearch} onCreateBid={createBid} />
+        <BidsHeader summary={summary} now={now} onSearch={openSearch} onCreateBid={createBid} />
       )}
       {isFilterVisible && <StatusFilter filter={filter} onChange={setFilter} />}
     </>

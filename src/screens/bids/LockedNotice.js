@@ -15,7 +15,7 @@ const LockedNotice = () => {
       tone="warning"
       icon={Lock}
       title={summary}
-      message="You can still view your bids. Creating, editing and sending need a plan.">
+      message="Choose a plan to create, edit and send bids. You can always view the ones you've saved.">
       <Button label="See plans" variant="surface" onPress={() => navigation.navigate('Paywall')} />
     </Notice>
   );
