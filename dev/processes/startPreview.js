@@ -2,7 +2,6 @@ const path = require('node:path');
 const express = require('express');
 const {createProxyMiddleware} = require('http-proxy-middleware');
 const Metro = require('metro');
-const metroConfig = require('../preview/metro.config');
 
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 
@@ -19,8 +18,9 @@ const startPreview = async ({port, apiUrl, mails}) => {
     .use('/api', createProxyMiddleware({target: apiUrl}))
     .get('/mailbox', (request, response) => response.json(mails));
 
+  const config = await Metro.loadConfig({config: require.resolve('../preview/metro.config'), port});
   const {httpServer} = await Metro.runServer(
-    Metro.mergeConfig(metroConfig, {reporter: errorReporter, server: {port}}),
+    {...config, reporter: errorReporter},
     {host: '127.0.0.1', unstable_extraMiddleware: [routes]},
   );
   return `http://127.0.0.1:${httpServer.address().port}`;
