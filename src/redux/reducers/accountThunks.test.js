@@ -68,6 +68,14 @@ test('signs out without waiting for the server', async () => {
   expect(selectSessionStatus(phone.store.getState())).toBe('signedOut');
 });
 
+test('stays signed out when a 401 arrives after the sign-out', async () => {
+  await phone.store.dispatch(signOut());
+
+  await phone.store.dispatch(createBackup());
+
+  expect(selectSessionStatus(phone.store.getState())).toBe('signedOut');
+});
+
 test('stays signed in when the account deletion fails', async () => {
   server.dropRequest('deleteAccount');
 

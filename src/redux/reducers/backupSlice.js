@@ -21,7 +21,10 @@ const backupSlice = createSlice({
       state.email = email;
     },
     expireSession: state => {
-      state.sessionStatus = 'expired';
+      // A request that was in flight during a sign-out is refused too.
+      if (state.sessionStatus === 'signedIn') {
+        state.sessionStatus = 'expired';
+      }
     },
     endSession: state => {
       state.sessionStatus = 'signedOut';
