@@ -1,11 +1,15 @@
 import './fastRefresh';
 import {createRoot} from 'react-dom/client';
+import {enableScreens} from 'react-native-screens';
 import App from '~App';
 import {seedStore} from '~dev/seedStore';
 import {createStore} from '~redux/store';
 import ControlPanel from './ControlPanel';
 import {createPreviewServices} from './createPreviewServices';
 import PhoneFrame from './PhoneFrame';
+
+// As on a phone, this hides inactive tabs. Otherwise they stay focusable beneath the active one.
+enableScreens();
 
 const services = createPreviewServices();
 const store = createStore(services);
