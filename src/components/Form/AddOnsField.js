@@ -35,7 +35,7 @@ const AddOnsField = ({form, name}) => {
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
-  checkbox: {flexGrow: 1, justifyContent: 'flex-start', minHeight: 48, minWidth: '47%'},
+  checkbox: {flexBasis: '45%', flexGrow: 1, justifyContent: 'flex-start', minHeight: 48},
 });
 
 export default AddOnsField;
