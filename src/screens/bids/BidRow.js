@@ -54,9 +54,11 @@ const BidRow = ({bidId, now}) => {
         </View>
         <Divider />
         <View style={styles.statusLine}>
-          <BidStatusBadge status={status} />
-          {isBidOverdue && <Badge label="Overdue" icon={BellRing} tone="warning" />}
-          <ThemedText variant="caption" color="textSecondary" style={styles.caption}>
+          <View style={styles.badges}>
+            <BidStatusBadge status={status} />
+            {isBidOverdue && <Badge label="Overdue" icon={BellRing} tone="warning" />}
+          </View>
+          <ThemedText variant="caption" color="textSecondary">
             {caption}
           </ThemedText>
         </View>
@@ -70,8 +72,14 @@ const styles = StyleSheet.create({
   card: {gap: 10, paddingVertical: 14},
   titleLine: {flexDirection: 'row', gap: spacing.md, marginBottom: 2},
   customerName: {flex: 1},
-  statusLine: {alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  caption: {marginLeft: 'auto'},
+  statusLine: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    justifyContent: 'space-between',
+  },
+  badges: {flexDirection: 'row', gap: spacing.sm},
 });
 
 export default memo(BidRow);

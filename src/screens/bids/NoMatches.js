@@ -29,7 +29,7 @@ const getSearchMessage = filter => ({
   icon: SearchX,
   tone: 'neutral',
   title: filter === 'all' ? 'No bids match' : `No ${filter} bids match`,
-  message: 'Try a customer, a job, an address or a bid number.',
+  message: 'Try a name, job, address or bid number.',
 });
 
 /** The state of a filter or a search without results. `isCompact` fits it above the keyboard. */

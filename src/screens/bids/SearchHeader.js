@@ -57,7 +57,9 @@ const createStyles = colors =>
     field: {
       alignItems: 'center',
       backgroundColor: colors.surface,
+      borderColor: colors.inputBorder,
       borderRadius: radii.button,
+      borderWidth: 1,
       flex: 1,
       flexDirection: 'row',
     },
