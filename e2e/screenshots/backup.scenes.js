@@ -2,6 +2,7 @@ import {test} from '@playwright/test';
 import {subDays} from 'date-fns/subDays';
 import {buildSampleData} from '~dev/sampleData';
 import {buildPayload} from '~domain/backup/payload';
+import {updateTransfer} from '~redux/reducers/backupTransferSlice';
 import {fillField, getVisibleText, openApp, openSetting, pressButton} from '../support/app';
 import {captureScreen} from '../support/captureScreen';
 
@@ -91,6 +92,11 @@ test('Backup progress', async ({page}) => {
   await getVisibleText(page, '13 bids').waitFor();
   await holdRequests(page, '/backups');
   await pressButton(page, 'Back up now');
+  // An intercepted request emits no progress events.
+  await page.evaluate(
+    action => window.preview.store.dispatch(action),
+    updateTransfer({uploadedFraction: 0.62}),
+  );
   await captureOnText(page, 'Backing up…', 'backup-progress');
 });
 

@@ -25,6 +25,10 @@ const useSignIn = () => {
       await sendRequest();
       setRequest({pendingAction: null, error: null});
     } catch (error) {
+      // The error states its own, longer wait.
+      if (error.retryAfterSeconds) {
+        startResendCountdown(0);
+      }
       setRequest({pendingAction: null, error});
     }
   };

@@ -104,6 +104,15 @@ describe('the code step', () => {
     expect(screen.getByText('You can send a new code in 20 s')).toBeOnTheScreen();
   });
 
+  test('ends the countdown when the address is locked', async () => {
+    server.refuseRequest('verifyCode', 'email_locked');
+
+    await enterCode();
+    await waitForText('Too many wrong codes');
+
+    expect(screen.queryByText(/You can send a new code/)).toBeNull();
+  });
+
   test('sends a new code after the countdown', async () => {
     await advanceTime(30_000);
 
