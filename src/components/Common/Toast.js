@@ -2,47 +2,43 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import useThemedStyles from '~hooks/useThemedStyles';
-import {radii, spacing} from '~theme';
+import useTheme from '~hooks/useTheme';
+import {radii, sizes, spacing} from '~theme';
 import FadeInView from './FadeInView';
 import Icon from './Icon';
 import ThemedText from './ThemedText';
 
-// Clears a footer's button and the tab bar.
-const BOTTOM_OFFSET = 92;
-
+// It lies over the header, where no keyboard hides it and it covers no result or main action.
 const Toast = ({message, tone}) => {
-  const styles = useThemedStyles(createStyles);
+  const {colors} = useTheme();
   const insets = useSafeAreaInsets();
 
   return (
     <FadeInView
       role="alert"
-      style={[styles.toast, styles[tone], {bottom: insets.bottom + BOTTOM_OFFSET}]}>
-      <Icon icon={tone === 'error' ? CircleAlert : CircleCheck} color="onPrimary" />
-      <ThemedText variant="control" color="onPrimary" style={styles.message}>
+      style={[styles.toast, {backgroundColor: colors[`${tone}Tint`], top: insets.top}]}>
+      <Icon icon={tone === 'error' ? CircleAlert : CircleCheck} color={tone} />
+      <ThemedText variant="strong" color={tone} style={styles.message}>
         {message}
       </ThemedText>
     </FadeInView>
   );
 };
 
-const createStyles = colors =>
-  StyleSheet.create({
-    toast: {
-      alignItems: 'center',
-      borderRadius: radii.card,
-      flexDirection: 'row',
-      gap: spacing.sm,
-      left: spacing.lg,
-      padding: 14,
-      pointerEvents: 'none',
-      position: 'absolute',
-      right: spacing.lg,
-    },
-    success: {backgroundColor: colors.text},
-    error: {backgroundColor: colors.error},
-    message: {flex: 1},
-  });
+const styles = StyleSheet.create({
+  toast: {
+    alignItems: 'center',
+    borderRadius: radii.card,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    left: spacing.lg,
+    minHeight: sizes.control + spacing.xs,
+    padding: spacing.md,
+    pointerEvents: 'none',
+    position: 'absolute',
+    right: spacing.lg,
+  },
+  message: {flex: 1},
+});
 
 export default Toast;
