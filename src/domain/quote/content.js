@@ -15,11 +15,11 @@ const describeCompany = ({name, logoLocalUri, addressLines, phone, email, licens
 
 const listParties = ({customer, jobName}) =>
   [
-    {heading: 'Prepared for', lines: [customer.name, customer.phone, customer.email]},
+    {heading: 'Prepared for', lines: [customer.name, customer.phone]},
     {heading: 'Job', lines: [jobName, customer.siteAddress]},
   ].flatMap(({heading, lines}) => {
-    const [name, ...details] = lines.filter(Boolean);
-    return name ? [{heading, name, details}] : [];
+    const [name, detail = ''] = lines.filter(Boolean);
+    return name ? [{heading, name, detail}] : [];
   });
 
 const describeScopeHeading = ({sections, settingsSnapshot}) =>

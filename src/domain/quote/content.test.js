@@ -111,7 +111,7 @@ test('leaves out the blocks that have no text', () => {
 
   expect(quote).toMatchObject({
     company: {address: '', contacts: []},
-    parties: [{heading: 'Prepared for', name: 'Alvarez', details: []}],
+    parties: [{heading: 'Prepared for', name: 'Alvarez', detail: ''}],
     notes: [],
   });
 });

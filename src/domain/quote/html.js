@@ -27,11 +27,11 @@ const renderHeader = ({company, title, date, validity}) => safeHtml`
     </div>
   </header>`;
 
-const renderParty = ({heading, name, details}) => safeHtml`
+const renderParty = ({heading, name, detail}) => safeHtml`
   <div class="party">
     <h2>${heading}</h2>
     <h3>${name}</h3>
-    ${details.map(renderParagraph)}
+    <p>${detail}</p>
   </div>`;
 
 const renderOverview = ({parties, total}) => safeHtml`

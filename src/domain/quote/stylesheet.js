@@ -62,7 +62,7 @@ export const buildStylesheet = colors => `
   .company {overflow: hidden}
   .contacts {display: flex; flex-wrap: wrap; margin-left: -12px}
   .contacts p {min-width: 0; padding-left: 12px}
-  .contacts p::before {content: '·'; float: left; margin-left: -7px}
+  .contacts p::before {content: '·'; display: inline-block; margin-left: -7px; width: 7px}
 
   .overview {align-items: flex-start; display: flex; gap: 24px; padding: 22px 0}
   .party h3 {font-size: 17px; line-height: 24px}
@@ -84,10 +84,14 @@ export const buildStylesheet = colors => `
   .total {font-size: 17px; font-weight: 600}
   .amount-line + .total {border-top: 2px solid ${colors.primary}; margin-top: 10px; padding-top: 6px}
   .note {padding-top: 20px}
+  .full-width {clear: both}
   .note p {color: ${colors.textSecondary}; font-size: 12px; line-height: 18px}
 
   footer {break-before: avoid; clear: both; display: flex; gap: 32px; padding-top: 56px}
   footer p {border-top: 1px solid ${colors.primary}; color: ${colors.textSecondary}; padding-top: 4px}
   .signature {flex: 1}
   .signature-date {width: 200px}
+
+  /* A PDF's reading order is its painting order, in which a plain float precedes the header. */
+  .totals, footer {position: relative}
 `;

@@ -26,7 +26,7 @@ const QuickBidHeader = ({price, isTaxed}) => {
           {price ? describePrice(price, isTaxed) : 'Enter the size and price'}
         </ThemedText>
         {price?.isMinimumCharge && (
-          <ThemedText variant="label" color="accent">
+          <ThemedText variant="strong" color="onHeader">
             Minimum job charge applies
           </ThemedText>
         )}

@@ -3,15 +3,18 @@ import {ThemedText} from '~components/Common';
 import {fonts, lightColors, radii, spacing} from '~theme';
 import QuoteLine from './QuoteLine';
 
-const QuoteOverview = ({quote}) => (
+const QuoteOverview = ({quote: {title, total, date, parties}}) => (
   <View style={styles.panel}>
-    <QuoteLine label={quote.title} value={quote.date} variant="strong" valueVariant="caption" />
-    {quote.parties.map(({heading, name, details}) => (
+    <View>
+      <QuoteLine label={title} value={`${total.label} ${total.amount}`} variant="strong" />
+      <ThemedText variant="caption">{date}</ThemedText>
+    </View>
+    {parties.map(({heading, name, detail}) => (
       <View key={heading}>
         <ThemedText variant="label" style={styles.name}>
           {name}
         </ThemedText>
-        {details.length > 0 && <ThemedText variant="caption">{details.join(' · ')}</ThemedText>}
+        {Boolean(detail) && <ThemedText variant="caption">{detail}</ThemedText>}
       </View>
     ))}
   </View>

@@ -44,8 +44,9 @@ const SendableQuote = ({bid}) => {
     </Footer>
   );
 
+  // The quote has no control, so the scroll view itself takes a hardware keyboard's focus.
   return (
-    <Screen header={<QuoteHeader action={shareButton} />} footer={footer}>
+    <Screen header={<QuoteHeader action={shareButton} />} footer={footer} tabIndex={0}>
       {quote.isRedated && (
         <Notice
           tone="info"
