@@ -7,7 +7,8 @@ import FieldFrame from './FieldFrame';
 import FieldInput, {DECIMAL_INPUT_PROPS} from './FieldInput';
 
 // A box with a long number takes more of the width, so that it still fits on a small phone.
-const getBoxFlex = text => Math.max(text.length - 1, 1);
+// The unit and the padding are about three characters wide.
+const getBoxFlex = text => Math.max(text.length, 2) + 3;
 
 /** A feet box and an inches box, because the decimal keypad has no ' or " key. */
 const LengthField = ({form, name, label, hint, placeholder, autoFocus}) => {
