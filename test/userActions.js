@@ -8,7 +8,12 @@ const ACTION_INTERVAL_MS = 400;
 const user = userEvent.setup();
 
 export const pressControl = async (role, name) => {
-  await user.press(screen.getByRole(role, {name}));
+  const control = screen.getByRole(role, {name});
+  // A confirmation or status button stays disabled while a tap could be the second of a double tap.
+  if (control.props.accessibilityState?.disabled) {
+    await advanceTime(ACTION_INTERVAL_MS);
+  }
+  await user.press(control);
   await advanceTime(ACTION_INTERVAL_MS);
 };
 

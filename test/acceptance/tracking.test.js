@@ -53,7 +53,7 @@ describe('status', () => {
     const {getBid} = await renderBidDetail(bid);
 
     await pressWithoutDelay(name);
-    await pressButton('Mark Lost');
+    await pressWithoutDelay('Mark Lost');
 
     expect(getBid().status).toBe('active');
   });
@@ -155,6 +155,16 @@ describe('creating and deleting', () => {
     await pressButtons(/^Alvarez/, 'More actions', 'Duplicate');
 
     expect(screen.getByText('#3 · Driveway')).toBeOnTheScreen();
+  });
+
+  test('a double tap on Delete does not answer the confirmation', async () => {
+    const {getBid} = await renderBidDetail(buildBid());
+    await pressButton('More actions');
+
+    await pressWithoutDelay('Delete');
+    await pressWithoutDelay('Delete bid');
+
+    expect(getBid()).toEqual(buildBid());
   });
 
   test('Cancel keeps a bid', async () => {

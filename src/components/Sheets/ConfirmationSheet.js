@@ -1,5 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {Button, ToneIcon} from '~components/Common';
+import useIsRecentlyChanged from '~hooks/useIsRecentlyChanged';
 import SheetHeading from './SheetHeading';
 
 const ConfirmationSheet = ({
@@ -10,17 +11,28 @@ const ConfirmationSheet = ({
   cancelLabel = 'Cancel',
   isDestructive = false,
   onClose,
-}) => (
-  <>
-    <ToneIcon icon={icon} tone={isDestructive ? 'warning' : 'info'} />
-    <SheetHeading title={title} message={message} />
-    <Button
-      label={confirmLabel}
-      variant={isDestructive ? 'destructive' : 'primary'}
-      onPress={() => onClose(true)}
-    />
-    <Button label={cancelLabel} variant="outline" onPress={() => onClose(false)} />
-  </>
-);
+}) => {
+  // These buttons appear where Save or a menu's Delete was, so a double tap would answer unread.
+  const isOpening = useIsRecentlyChanged(title);
+
+  return (
+    <>
+      <ToneIcon icon={icon} tone={isDestructive ? 'warning' : 'info'} />
+      <SheetHeading title={title} message={message} />
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'destructive' : 'primary'}
+        disabled={isOpening}
+        onPress={() => onClose(true)}
+      />
+      <Button
+        label={cancelLabel}
+        variant="outline"
+        disabled={isOpening}
+        onPress={() => onClose(false)}
+      />
+    </>
+  );
+};
 
 export default ConfirmationSheet;

@@ -36,7 +36,7 @@ const BidHeader = ({bid, totals, hasMetrics}) => {
 const styles = StyleSheet.create({
   totalRow: {
     alignItems: 'center',
-    columnGap: spacing.sm,
+    gap: spacing.xs,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

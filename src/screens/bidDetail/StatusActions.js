@@ -7,8 +7,8 @@ import {hasScope} from '~domain/bids';
 import {formatShortDate} from '~domain/dates';
 import useBidActions from '~hooks/useBidActions';
 import useEntitlementGate from '~hooks/useEntitlementGate';
+import useIsRecentlyChanged from '~hooks/useIsRecentlyChanged';
 import useNow from '~hooks/useNow';
-import useIsRecentlyChanged from './useIsRecentlyChanged';
 
 const OUTCOMES = {
   awarded: {label: 'Awarded', tone: 'success', icon: Trophy},
