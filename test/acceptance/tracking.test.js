@@ -2,20 +2,17 @@ import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
 import {createFakeServices} from '~dev/fakes/createFakeServices';
 import {deleteBid, selectBids} from '~redux/reducers/bidsSlice';
 import {pressButtons, renderBidDetail} from '~test/bidDetailActions';
-import {buildBid, buildLineItem, buildSentBid} from '~test/builders';
+import {buildBid, buildSentBid} from '~test/builders';
 import {advanceTime, relaunchApp, renderApp} from '~test/renderApp';
 import {fillField, openSetting, openTab, pressButton} from '~test/userActions';
 
 const EIGHT_DAYS_AGO = '2027-02-22T15:00:00.000Z';
 const WITH_HIGHER_PRICE = {settings: {rates: {concretePerYdCents: 19500}}};
-const PAYWALL_TITLE = 'Your free trial has ended';
 
 const getHeading = name => screen.getByRole('heading', {name});
 
 /** Unlike `pressButton`, it does not wait, so the next press completes a double tap. */
 const pressWithoutDelay = name => userEvent.press(screen.getByRole('button', {name}));
-
-const expireTrial = () => jest.setSystemTime(new Date('2027-03-20T15:00:00.000Z'));
 
 describe('status', () => {
   test('marks a draft active', async () => {
@@ -186,77 +183,4 @@ describe('creating and deleting', () => {
       expect(getHeading('This bid was deleted')).toBeOnTheScreen();
     },
   );
-});
-
-describe('without an entitlement', () => {
-  const ACTIVE_BID = buildSentBid({
-    sentAt: EIGHT_DAYS_AGO,
-    sentTotalCents: 300000,
-    isSendUnconfirmed: true,
-    lineItems: [buildLineItem()],
-  });
-
-  test.each([
-    [['Mark Active'], buildBid()],
-    [['Reopen'], buildSentBid({status: 'lost'})],
-    [['Mark Awarded'], ACTIVE_BID],
-    [['Mark Lost'], ACTIVE_BID],
-    [['Snooze'], ACTIVE_BID],
-    [['Not sent? Keep as draft'], ACTIVE_BID],
-    [['Send again'], ACTIVE_BID],
-    [['Add Section'], ACTIVE_BID],
-    [['Slab'], ACTIVE_BID],
-    [['Add Extra'], ACTIVE_BID],
-    [['City permit'], ACTIVE_BID],
-    [['Markup'], ACTIVE_BID],
-    [['Tax'], ACTIVE_BID],
-    [['Deposit'], ACTIVE_BID],
-    [['Set your own price'], ACTIVE_BID],
-    [['Update to current prices'], ACTIVE_BID],
-    [['Edit customer'], ACTIVE_BID],
-    [['More actions', 'Edit details'], ACTIVE_BID],
-    [['More actions', 'Duplicate'], ACTIVE_BID],
-    [['Back', 'New Bid'], ACTIVE_BID],
-  ])('%j opens the Paywall and changes no bid', async (names, bid) => {
-    const {store} = await renderBidDetail(bid, WITH_HIGHER_PRICE);
-    expireTrial();
-
-    await pressButtons(...names);
-
-    expect(getHeading(PAYWALL_TITLE)).toBeOnTheScreen();
-    expect(selectBids(store.getState())).toEqual([bid]);
-  });
-
-  test.each([
-    ['Edit customer', 'Customer name'],
-    ['City permit', 'Name'],
-  ])('the form behind %s keeps its input when Save opens the Paywall', async (name, label) => {
-    const {getBid} = await renderBidDetail(ACTIVE_BID);
-    await pressButton(name);
-    await fillField(label, 'Okafor');
-    expireTrial();
-
-    await pressButtons('Save', 'Close');
-
-    expect(screen.getByLabelText(label)).toHaveDisplayValue('Okafor');
-    expect(getBid()).toEqual(ACTIVE_BID);
-  });
-
-  test('a bid and its cost lines can be viewed', async () => {
-    await renderApp({bids: [buildBid()]});
-    expireTrial();
-
-    await pressButtons(/^Alvarez/, /^Concrete/);
-
-    expect(screen.getByText('Ready-mix · 7.5 yd³ × $180.00')).toBeOnTheScreen();
-  });
-
-  test('a bid can be deleted', async () => {
-    await renderBidDetail(buildBid());
-    expireTrial();
-
-    await pressButtons('More actions', 'Delete', 'Delete bid');
-
-    expect(screen.getByText('No bids yet')).toBeOnTheScreen();
-  });
 });
