@@ -54,6 +54,8 @@ module.exports = [
   ...reactNativeConfig,
   {
     plugins: {'import-x': importX},
+    // React Native defines this global, but its ESLint configuration omits it.
+    languageOptions: {globals: {performance: 'readonly'}},
     settings: {'import-x/resolver': {'babel-module': {}}, 'import-x/ignore': ['node_modules']},
     rules: {
       curly: 'error',
