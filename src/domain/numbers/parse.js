@@ -38,7 +38,8 @@ const parseDecimal = text => {
 /** A comma before exactly three digits groups thousands, except after a lone 0. */
 const parseGroupedDecimal = text => {
   const hasThousands = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/.test(text);
-  if (!hasThousands && /^\d{4,},\d{3}$/.test(text)) {
+  // 4,9000 and 01,250 are more likely mistyped thousands than decimals.
+  if (!hasThousands && /^(?!0,)\d+,\d{3,}$/.test(text)) {
     return {error: 'Check the comma, or use a point for decimals'};
   }
   return parseDecimal(hasThousands ? text.replace(/,/g, '') : text);
@@ -79,7 +80,7 @@ export const parseMoney = text => {
     return dollars;
   }
   const cents = roundHalfUp(dollars.value * 100);
-  const isWholeCents = isEqual(cents, dollars.value * 100) && !/\.\d{3}/.test(digits);
+  const isWholeCents = isEqual(cents, dollars.value * 100) && !/(\.|^0?,)\d{3}/.test(digits);
   return isWholeCents ? {value: cents} : {error: 'Use whole cents, like 12.50'};
 };
 

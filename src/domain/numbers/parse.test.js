@@ -86,6 +86,10 @@ describe.each(Object.entries({parseArea, parseFeet, parseInches, parseMoney, par
   },
 );
 
+test.each(['4,9000', '01,250', '1234,567'])('refuses the misplaced comma of %p', text => {
+  expect(parseMoney(text)).toEqual({error: 'Check the comma, or use a point for decimals'});
+});
+
 test('refuses feet in a field for inches', () => {
   expect(parseInches('4 ft')).toEqual({error: 'Enter inches here, not feet'});
 });
