@@ -107,7 +107,7 @@ const protectSource = (source, data, backups) => async (dispatch, getState) => {
   if (!isNextToBePruned || !selectNeedsSafetyBackup(getState())) {
     return source;
   }
-  const copy = await dispatch(uploadData(data));
+  const copy = {...source, ...(await dispatch(uploadData(data)))};
   dispatch(updateTransfer({source: copy}));
   return copy;
 };

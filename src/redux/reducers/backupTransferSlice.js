@@ -4,7 +4,7 @@ import {startSession} from './backupSlice';
 // The backup or restore that is running or has failed. It outlives the screen and is not stored.
 const initialState = {
   kind: null, // or 'backup' or 'restore'
-  // {id, createdAt} of the backup that a restore reads.
+  // {id, createdAt, bidCount} of the backup that a restore reads.
   source: null,
   // 'download', 'upload' or 'save' while the transfer runs.
   step: null,

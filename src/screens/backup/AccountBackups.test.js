@@ -192,6 +192,7 @@ describe('restoring', () => {
     await waitForText('Our server is having trouble');
 
     await pressButton('Try again');
+    await pressButton('Replace and restore');
     await waitForText('Restored from today, 10:00 AM');
 
     expect(getUserData(store).bids).toEqual(REMOTE_BIDS);

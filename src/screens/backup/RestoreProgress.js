@@ -26,7 +26,7 @@ const RestoreProgress = ({transfer: {step, uploadedFraction}}) => {
         icon={CloudDownload}
         tone="info"
         title={TITLE_BY_STEP[step]}
-        message="Keep the app open until it's done.">
+        message="Keep the app open until it's done. If it closes early, nothing is lost.">
         {step === 'upload' ? (
           <UploadProgress fraction={uploadedFraction} />
         ) : (

@@ -50,8 +50,9 @@ const useTransferActions = backups => {
     }
   };
 
-  const runRestore = async backup => {
-    if (await restoreBackup(backup)) {
+  const startRestore = async backup => {
+    const isConfirmed = await (profile ? confirmReplacement(backup) : confirmFirstRestore(backup));
+    if (isConfirmed && (await restoreBackup(backup))) {
       showToast('Backup restored');
     }
   };
@@ -62,12 +63,10 @@ const useTransferActions = backups => {
         await runBackup();
       }
     },
-    startRestore: async backup => {
-      if (await (profile ? confirmReplacement(backup) : confirmFirstRestore(backup))) {
-        await runRestore(backup);
-      }
-    },
-    retryTransfer: () => (transfer.kind === 'restore' ? runRestore(transfer.source) : runBackup()),
+    startRestore,
+    // The failure outlives the screen, so the phone may hold new bids by now: a restore asks again.
+    retryTransfer: () =>
+      transfer.kind === 'restore' ? startRestore(transfer.source) : runBackup(),
   };
 };
 
