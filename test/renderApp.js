@@ -1,5 +1,5 @@
 import {act, render, screen} from '@testing-library/react-native';
-import {AppState} from 'react-native';
+import {AppState, TextInput} from 'react-native';
 import App from '~App';
 import {createFakeServices} from '~dev/fakes/createFakeServices';
 import {seedStore} from '~dev/seedStore';
@@ -10,6 +10,9 @@ import {buildData, buildEntitlement, TEST_NOW} from './builders';
 beforeEach(() => {
   jest.useFakeTimers({now: TEST_NOW, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']});
 });
+
+// React Native's mock of TextInput lacks this method.
+TextInput.prototype.setSelection = jest.fn();
 
 const appStateListeners = new Set();
 

@@ -11,6 +11,9 @@ import PhoneFrame from './PhoneFrame';
 // As on a phone, this hides inactive tabs. Otherwise they stay focusable beneath the active one.
 enableScreens();
 
+// A TextInput's ref is the DOM element here, which has another name for this method.
+HTMLInputElement.prototype.setSelection = HTMLInputElement.prototype.setSelectionRange;
+
 const services = createPreviewServices();
 const store = createStore(services);
 const seedData = (data, entitlement) => store.dispatch(seedStore(data, entitlement));

@@ -7,7 +7,8 @@ export const fonts = {
 };
 
 export const typography = {
-  display: {fontFamily: fonts.bold, fontSize: 34, lineHeight: 42},
+  // A margin trims the line to 42, because a lineHeight breaks adjustsFontSizeToFit on iOS.
+  display: {fontFamily: fonts.bold, fontSize: 34, includeFontPadding: false, marginVertical: -4.5},
   title: {fontFamily: fonts.bold, fontSize: 22, lineHeight: 30},
   heading: {fontFamily: fonts.semiBold, fontSize: 17, lineHeight: 24},
   // No lineHeight: it moves the text of a single-line input off center on iOS.

@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {sizes} from '~theme';
 import Chip from './Chip';
@@ -7,6 +7,7 @@ import ChipRow from './ChipRow';
 /** A choice of one among `options`, each {value, label, icon?}. */
 const ChipGroup = ({label, options, value, onChange}) => {
   const rowRef = useRef(null);
+  const [initialValue] = useState(value);
 
   // A chip that is selected from the start may lie beyond the edge of the screen.
   const scrollToChip = event =>
@@ -25,7 +26,7 @@ const ChipGroup = ({label, options, value, onChange}) => {
           icon={option.icon}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          onLayout={option.value === value ? scrollToChip : undefined}
+          onLayout={option.value === initialValue ? scrollToChip : undefined}
           style={styles.chip}
         />
       ))}

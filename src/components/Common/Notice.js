@@ -1,5 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import {StyleSheet, View} from 'react-native';
+import useAnnouncement from '~hooks/useAnnouncement';
 import useTheme from '~hooks/useTheme';
 import {radii, spacing} from '~theme';
 import ButtonRow from './ButtonRow';
@@ -10,10 +11,11 @@ import ThemedText from './ThemedText';
 /** A tinted message. Its children, if any, are Buttons of the `surface` variant. */
 const Notice = ({tone, icon, title, message, onDismiss, children}) => {
   const {colors} = useTheme();
+  useAnnouncement((tone === 'error' || tone === 'warning') && (title ?? message));
 
   return (
     <View style={[styles.notice, {backgroundColor: colors[`${tone}Tint`]}]}>
-      <View aria-live="polite" style={[styles.row, onDismiss && styles.dismissibleRow]}>
+      <View style={[styles.row, onDismiss && styles.dismissibleRow]}>
         <Icon icon={icon} color={tone} />
         <View style={styles.texts}>
           {Boolean(title) && (

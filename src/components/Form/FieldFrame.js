@@ -1,11 +1,13 @@
 import {StyleSheet, View} from 'react-native';
 import {ThemedText} from '~components/Common';
+import useAnnouncement from '~hooks/useAnnouncement';
 import useThemedStyles from '~hooks/useThemedStyles';
 import {radii, sizes, spacing} from '~theme';
 
 /** A field's label, its box, and below it the error or the hint. */
 const FieldFrame = ({label, isRequired, isFocused, error, hint, children}) => {
   const styles = useThemedStyles(createStyles);
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -21,7 +23,7 @@ const FieldFrame = ({label, isRequired, isFocused, error, hint, children}) => {
         {children}
       </View>
       {Boolean(error ?? hint) && (
-        <ThemedText aria-live="polite" variant="caption" color={error ? 'error' : 'textSecondary'}>
+        <ThemedText variant="caption" color={error ? 'error' : 'textSecondary'}>
           {error ?? hint}
         </ThemedText>
       )}

@@ -1,9 +1,9 @@
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {Platform, Pressable, StyleSheet, TextInput} from 'react-native';
 import {KeyboardController} from 'react-native-keyboard-controller';
 import {ThemedText} from '~components/Common';
 import useTheme from '~hooks/useTheme';
-import {fonts, MAX_FONT_SCALE, spacing, typography} from '~theme';
+import {ANIMATION_DURATION_MS, fonts, MAX_FONT_SCALE, spacing, typography} from '~theme';
 
 export const DECIMAL_INPUT_PROPS = {
   keyboardType: 'decimal-pad',
@@ -24,9 +24,35 @@ const getReturnKeyProps = ({keyboardType, multiline}) => {
 };
 
 /** A text input inside a FieldFrame. A tap on its `prefix` or `unit` focuses it too. */
-const FieldInput = ({label, prefix, unit, onFocusChange, style, ...inputProps}) => {
+const FieldInput = ({
+  label,
+  prefix,
+  unit,
+  autoFocus,
+  selectTextOnFocus,
+  onFocusChange,
+  style,
+  ...inputProps
+}) => {
   const {colors, scheme} = useTheme();
   const inputRef = useRef(null);
+
+  // Android opens no keyboard for a field that is focused before its sheet's window is.
+  useEffect(() => {
+    if (autoFocus) {
+      const timer = setTimeout(() => inputRef.current.focus(), ANIMATION_DURATION_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [autoFocus]);
+
+  // TextInput's own selectTextOnFocus selects on Android when the box is next resized, in the
+  // middle of typing, and on iOS ignores a focus from the keyboard toolbar.
+  const handleFocus = () => {
+    onFocusChange(true);
+    if (selectTextOnFocus) {
+      inputRef.current.setSelection(0, inputProps.value.length);
+    }
+  };
 
   return (
     <Pressable
@@ -43,7 +69,7 @@ const FieldInput = ({label, prefix, unit, onFocusChange, style, ...inputProps}) 
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
-        onFocus={() => onFocusChange(true)}
+        onFocus={handleFocus}
         onBlur={() => onFocusChange(false)}
         style={[
           styles.input,

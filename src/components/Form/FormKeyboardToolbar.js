@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {KeyboardToolbar} from 'react-native-keyboard-controller';
+import {DefaultKeyboardToolbarTheme, KeyboardToolbar} from 'react-native-keyboard-controller';
 import useIsKeyboardVisible from '~hooks/useIsKeyboardVisible';
+import useTheme from '~hooks/useTheme';
 
 // The toolbar's 42 pt, and the 11 pt by which it floats above the keyboard of iOS 26.
 export const KEYBOARD_TOOLBAR_HEIGHT = 53;
@@ -8,11 +9,13 @@ export const KEYBOARD_TOOLBAR_HEIGHT = 53;
 /** Previous, Next and Done above the keyboard, since the decimal keypad of iOS has no return key. */
 const FormKeyboardToolbar = () => {
   const isKeyboardVisible = useIsKeyboardVisible();
+  // On Android the toolbar would follow the phone's theme, not the app's.
+  const palette = DefaultKeyboardToolbarTheme[useTheme().scheme];
 
   // It stays mounted to track the focus, and hides so that a screen reader skips it.
   return (
     <View style={isKeyboardVisible ? styles.overlay : styles.hidden}>
-      <KeyboardToolbar />
+      <KeyboardToolbar theme={{light: palette, dark: palette}} />
     </View>
   );
 };

@@ -62,7 +62,8 @@ const PickerField = ({form, name, label, options, onChange}) => {
 const styles = StyleSheet.create({
   row: {alignItems: 'center', flex: 1, flexDirection: 'row', paddingHorizontal: spacing.md},
   value: {flex: 1},
-  overlay: {height: '100%', opacity: 0, position: 'absolute', width: '100%'},
+  // TalkBack skips a view whose opacity is 0.
+  overlay: {height: '100%', opacity: 0.01, position: 'absolute', width: '100%'},
 });
 
 export default PickerField;

@@ -3,14 +3,18 @@ import {StyleSheet} from 'react-native';
 import {OtpInput} from 'react-native-otp-entry';
 import {ThemedText} from '~components/Common';
 import {CODE_LENGTH, parseCodeInput} from '~domain/backup/signIn';
+import useAnnouncement from '~hooks/useAnnouncement';
 import useTheme from '~hooks/useTheme';
 import useThemedStyles from '~hooks/useThemedStyles';
 import {MAX_FONT_SCALE, radii, spacing, typography} from '~theme';
+
+const WRONG_CODE_MESSAGE = 'That code is wrong or has expired. Check it, or send a new one.';
 
 const CodeField = ({code, isWrong, autoFocus, onChange}) => {
   const {colors, scheme} = useTheme();
   const styles = useThemedStyles(createStyles);
   const inputRef = useRef(null);
+  useAnnouncement(isWrong && WRONG_CODE_MESSAGE);
 
   // OtpInput keeps its own copy of the text and takes no value prop.
   useLayoutEffect(() => inputRef.current.setValue(code), [code]);
@@ -36,6 +40,7 @@ const CodeField = ({code, isWrong, autoFocus, onChange}) => {
           keyboardAppearance: scheme,
           // The default limit of six characters would cut a pasted "012 345" short.
           maxLength: undefined,
+          style: styles.input,
           value: code,
           onChangeText: changeText,
         }}
@@ -46,9 +51,9 @@ const CodeField = ({code, isWrong, autoFocus, onChange}) => {
           pinCodeTextStyle: styles.digit,
         }}
       />
-      <ThemedText aria-live="polite" variant="caption" color={isWrong ? 'error' : 'textSecondary'}>
+      <ThemedText variant="caption" color={isWrong ? 'error' : 'textSecondary'}>
         {isWrong
-          ? 'That code is wrong or has expired. Check it, or send a new one.'
+          ? WRONG_CODE_MESSAGE
           : "A code works for 10 minutes. If it doesn't arrive, check your spam folder."}
       </ThemedText>
     </>
@@ -58,6 +63,8 @@ const CodeField = ({code, isWrong, autoFocus, onChange}) => {
 const createStyles = colors =>
   StyleSheet.create({
     row: {gap: spacing.sm},
+    // TalkBack skips a view whose opacity is 0, which is the library's default on Android.
+    input: {opacity: 0.02, color: colors.surface},
     box: {
       backgroundColor: colors.surface,
       borderColor: colors.inputBorder,

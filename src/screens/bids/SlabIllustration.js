@@ -42,7 +42,7 @@ const SlabIllustration = () => {
 
 const styles = StyleSheet.create({
   // It takes only the height that is left, so that a small phone still shows the button below.
-  frame: {flexBasis: 72, flexGrow: 1, maxHeight: 130, width: 220},
+  frame: {flexGrow: 1, height: 72, maxHeight: 130, width: 220},
 });
 
 export default SlabIllustration;

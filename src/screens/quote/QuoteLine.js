@@ -20,7 +20,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
   },
-  label: {flexGrow: 1, flexShrink: 1},
+  // With flexShrink, Yoga would squeeze the label instead of wrapping the value.
+  label: {flexGrow: 1, maxWidth: '100%'},
 });
 
 export default QuoteLine;

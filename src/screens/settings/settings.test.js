@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {TextInput} from 'react-native';
 import {DEFAULT_RATES} from '~domain/estimate';
 import {renderApp} from '~test/renderApp';
 import {fillField, openSetting, pressButton} from '~test/userActions';
@@ -36,6 +37,15 @@ describe('Unit prices', () => {
       ...DEFAULT_RATES,
       rebarPerStickCents: {'#3': 900, '#4': 1500, '#5': 2100},
     });
+  });
+
+  test('selects a price when its field gets the focus', async () => {
+    await renderApp();
+    await openSetting('Unit prices');
+
+    fireEvent(screen.getByLabelText('Fiber'), 'focus');
+
+    expect(TextInput.prototype.setSelection).toHaveBeenLastCalledWith(0, '10.00'.length);
   });
 
   test('names the invalid field beside the disabled Save', async () => {
