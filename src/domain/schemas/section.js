@@ -111,8 +111,6 @@ const footingOptions = {
 
 const stepsOptions = {
   kind: v.literal('steps'),
-  riseIn: riseInSchema,
-  runIn: runInSchema,
   rebar: v.object(gridRebarEntries),
   addOns: addOnsSchema,
 };
@@ -179,6 +177,8 @@ export const sectionSchema = v.pipe(
     createSectionSchema({
       ...stepsOptions,
       riserCount: riserCountSchema,
+      riseIn: riseInSchema,
+      runIn: runInSchema,
       widthFt: dimensionFtSchema,
       landingDepthFt: landingDepthFtSchema,
     }),

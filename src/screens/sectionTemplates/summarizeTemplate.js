@@ -27,13 +27,7 @@ const SUMMARY_PARTS_BY_KIND = {
     'Footing',
     rebar.enabled && formatCount(rebar.barCount, `${rebar.barSize} bar`),
   ],
-  steps: ({riseIn, runIn, rebar, addOns}) => [
-    'Steps',
-    `${formatInches(riseIn)} rise`,
-    `${formatInches(runIn)} run`,
-    describeGrid(rebar),
-    ...listAddOnLabels(addOns),
-  ],
+  steps: ({rebar, addOns}) => ['Steps', describeGrid(rebar), ...listAddOnLabels(addOns)],
 };
 
 /** Returns the line under a template's name: 4 in slab · #4 at 18 in · Broom. */

@@ -10,7 +10,7 @@ test.each([
   ],
   ['8 in wall · #4 rebar', WALL],
   ['Footing · 3 #5 bars', FOOTING],
-  ['Steps · 7 in rise · 11 in run', STEPS],
+  ['Steps · Stamped', {...STEPS, addOns: ['stamped']}],
 ])('summarizes a template as %j', (expectedSummary, section) => {
   expect(summarizeTemplate({options: getTemplateOptions(section)})).toBe(expectedSummary);
 });

@@ -167,3 +167,11 @@ test('keeps the typed forms and tear-out area under a template', () => {
     tearOut: {areaSqft: '300'},
   });
 });
+
+test('keeps the typed rise of steps under a template', () => {
+  const template = {name: 'Stoop', options: parseTemplateOptions(buildInputs(STEPS, {}))};
+
+  expect(applyTemplate(buildInputs(STEPS, {riseIn: '6.5'}), template, SETTINGS).steps.riseIn).toBe(
+    '6.5',
+  );
+});

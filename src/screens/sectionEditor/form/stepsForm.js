@@ -16,36 +16,30 @@ import {addOnsSchema} from '~domain/schemas/values';
 import {DEFAULTS_BY_KIND} from '~domain/sections';
 import {createSwitchedSchema, gridRebarEntries} from './optionSchemas';
 
-// The outline depends on these, and a template keeps them, so both schemas have them.
-const stepSizeEntries = {
-  riseIn: createInchesInputSchema(riseInSchema),
-  runIn: createInchesInputSchema(runInSchema),
-};
-
 export const stepsForm = {
   dimensionsSchema: v.object({
     riserCount: createNumberInputSchema(riserCountSchema),
     widthFt: createLengthInputSchema(),
-    ...stepSizeEntries,
+    riseIn: createInchesInputSchema(riseInSchema),
+    runIn: createInchesInputSchema(runInSchema),
     landingDepthFt: createLengthInputSchema(landingDepthFtSchema),
   }),
 
   optionsSchema: v.object({
-    ...stepSizeEntries,
     wastePct: percentInputSchema,
     rebar: createSwitchedSchema(gridRebarEntries, DEFAULTS_BY_KIND.steps.rebar),
     addOns: addOnsSchema,
   }),
 
-  getDimensionInputs: ({riserCount, widthFt, landingDepthFt}) => ({
+  getDimensionInputs: ({riserCount, widthFt, riseIn, runIn, landingDepthFt}) => ({
     riserCount: formatNumberInput(riserCount),
     widthFt: formatLengthInput(widthFt),
+    riseIn: formatNumberInput(riseIn),
+    runIn: formatNumberInput(runIn),
     landingDepthFt: formatLengthInput(landingDepthFt),
   }),
 
-  getOptionInputs: ({riseIn, runIn, wastePct, rebar, addOns}) => ({
-    riseIn: formatNumberInput(riseIn),
-    runIn: formatNumberInput(runIn),
+  getOptionInputs: ({wastePct, rebar, addOns}) => ({
     wastePct: formatNumberInput(wastePct),
     rebar: {...rebar, spacingIn: formatNumberInput(rebar.spacingIn)},
     addOns,
