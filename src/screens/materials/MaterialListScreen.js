@@ -30,8 +30,10 @@ const MaterialListScreen = ({navigation, route}) => {
     );
   }
 
+  // The list has no control, so the scroll view itself takes the focus of a hardware keyboard.
   return (
     <Screen
+      tabIndex={0}
       header={header}
       footer={
         <Footer>

@@ -1,9 +1,19 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
+import SectionThumbnail from '~components/SectionThumbnail';
 import {buildSection} from '~test/builders';
 import {fillFields, getSaveButton, openNewSection, openSlab} from '~test/sectionActions';
 import {fillField, pressButton, pressControl} from '~test/userActions';
+import SectionFooter from './SectionFooter';
 
 const OVERALL_SIDES = {'Overall length, feet': '44', 'Overall width, feet': '28'};
+
+const setKeyboardVisible = isVisible =>
+  useKeyboardState.mockImplementation(selector => selector({isVisible}));
+
+beforeEach(() => {
+  setKeyboardVisible(false);
+});
 
 test('saves a plain slab from two numbers', async () => {
   const {getBid} = await openNewSection();
@@ -176,4 +186,14 @@ test('draws a 10,000 ft slab with bars at 4 in at the usual size', async () => {
 
   expect(canvas).toHaveAccessibleName("Drawing: 10,000' × 10,000' (100,000,000 ft²), 4 in thick");
   expect(canvas.findByType('RNSVGSvgView')).toHaveStyle({width: 262, height: 144});
+});
+
+test('repeats the drawing in the footer while the keyboard is open', async () => {
+  await openSlab();
+  setKeyboardVisible(true);
+
+  await fillField('Width, feet', '12');
+
+  const thumbnail = screen.root.findByType(SectionFooter).findByType(SectionThumbnail.type);
+  expect(thumbnail.props.section.widthFt).toBe(12);
 });

@@ -22,10 +22,10 @@ const GUIDES = {
   radii: {
     dimensions: {shape: 'curved', innerRadiusFt: 12, outerRadiusFt: 18, sweepDeg: 90},
     namesBySide: {top: 'Outer', bottom: 'Inner', right: 'Sweep'},
-    tip: 'Measure both radii from the center',
+    tip: 'Sweep is the angle at the center',
   },
   l_shape: {
-    dimensions: {shape: 'l_shape', lengthFt: 30, widthFt: 16, cutoutLengthFt: 17, cutoutWidthFt: 9},
+    dimensions: {shape: 'l_shape', lengthFt: 26, widthFt: 16, cutoutLengthFt: 19, cutoutWidthFt: 9},
     namesBySide: {
       top: 'Overall length',
       left: 'Overall width',

@@ -1,7 +1,6 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import {Button, Notice} from '~components/Common';
-import {getJointSpacingFt} from '~domain/estimate';
-import {formatNumber, formatNumberInput} from '~domain/numbers';
+import {formatNumberInput} from '~domain/numbers';
 import {suggestJointSpacing} from '~domain/sections';
 
 const JointAdvice = ({form}) => {
@@ -11,10 +10,7 @@ const JointAdvice = ({form}) => {
   }
 
   return (
-    <Notice
-      tone="info"
-      icon={Lightbulb}
-      message={`Joints at ${formatNumber(getJointSpacingFt(form.output))} ft leave long panels, which tend to crack.`}>
+    <Notice tone="info" icon={Lightbulb} message="Panels this long tend to crack.">
       <Button
         label={`Space joints at ${spacingFt} ft`}
         variant="surface"
