@@ -8,7 +8,7 @@ import * as v from 'valibot';
  * null while any input is invalid). Fields take the result as their `form` prop.
  */
 const useValidatedForm = (schema, defaultInputs) => {
-  const {control, formState, handleSubmit, reset, setValue} = useForm({
+  const {control, formState, getFieldState, handleSubmit, reset, setValue} = useForm({
     defaultValues: defaultInputs,
     resolver: valibotResolver(schema),
   });
@@ -30,11 +30,12 @@ const useValidatedForm = (schema, defaultInputs) => {
     output: result.success ? result.output : null,
     errors: result.success ? {} : v.flatten(result.issues).nested,
     isDirty: formState.isDirty,
+    isEdited: name => getFieldState(name).isTouched,
     labels,
     registerLabel,
     handleSubmit,
     setInput: (name, input) => setValue(name, input, {shouldDirty: true}),
-    setInputs: nextInputs => reset(nextInputs, {keepDefaultValues: true}),
+    setInputs: nextInputs => reset(nextInputs, {keepDefaultValues: true, keepTouched: true}),
     resetInputs: reset,
   };
 };

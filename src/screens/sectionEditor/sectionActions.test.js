@@ -138,6 +138,16 @@ test('takes the name and options of a template and keeps the typed dimensions', 
   ]);
 });
 
+test('keeps a typed thickness through any choice of template', async () => {
+  await openNewSection();
+  await fillField('Thickness', '6');
+
+  await pressControl('radio', 'Patio');
+  await pressControl('radio', 'Driveway');
+
+  expect(screen.getByLabelText('Thickness')).toHaveDisplayValue('6');
+});
+
 test('drops the options of a template when another is chosen', async () => {
   await openNewSection();
   await pressControl('radio', 'Garage slab');

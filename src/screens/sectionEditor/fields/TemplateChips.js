@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {get} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {ChipGroup, ThemedText} from '~components/Common';
 import useSettings from '~hooks/useSettings';
@@ -10,9 +11,8 @@ const LABEL = 'Start from a template';
 const TemplateChips = ({form}) => {
   const {settings} = useSettings();
   const [selectedId, setSelectedId] = useState(null);
-  const templates = settings.sectionTemplates.filter(
-    ({options}) => options.kind === form.inputs.kind,
-  );
+  const {kind} = form.inputs;
+  const templates = settings.sectionTemplates.filter(({options}) => options.kind === kind);
   if (templates.length === 0) {
     return null;
   }
@@ -20,6 +20,10 @@ const TemplateChips = ({form}) => {
   const selectTemplate = templateId => {
     const template = templates.find(({id}) => id === templateId);
     form.setInputs(applyTemplate(form.inputs, template, settings));
+    // A user may type these before reaching the chips, and would not see them change.
+    ['name', `${kind}.thicknessIn`, `${kind}.wastePct`]
+      .filter(form.isEdited)
+      .forEach(name => form.setInput(name, get(form.inputs, name)));
     setSelectedId(templateId);
   };
 
