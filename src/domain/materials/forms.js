@@ -42,9 +42,11 @@ export const listFormLines = ({faceFormsSqft}, sections) => {
   const edges = sections
     .filter(({kind}) => kind === 'flatwork' || kind === 'footing')
     .map(measureEdge);
+  const isEstimated = sections.some(({isMeasured}) => isMeasured === false);
   const createBoardLine = (type, widthIn) =>
     createLine({
       name: type.formatName(widthIn),
+      detail: isEstimated && type === LUMBER ? 'Estimate: a slab is not measured yet' : '',
       amount: roundUp(sumBoardFt(edges, type, widthIn)),
       formatAmount: lengthFt => `${formatNumber(lengthFt)} ft`,
     });

@@ -107,3 +107,11 @@ test('formats the list as text under the job and its address', () => {
     '- Stakes: 34',
   ]);
 });
+
+test('marks the lumber of a slab that is not measured as an estimate', () => {
+  expect(getRows([buildSection({isMeasured: false})], 'forms')[0]).toEqual([
+    '2×4 lumber',
+    '100 ft',
+    'Estimate: a slab is not measured yet',
+  ]);
+});

@@ -4,7 +4,8 @@ import {formatArea, formatCount, formatInches, formatLength} from '../numbers';
 
 const DEFAULT_TITLES = {flatwork: 'Slab', wall: 'Wall', footing: 'Footing', steps: 'Steps'};
 
-export const getSectionTitle = section => section.name || DEFAULT_TITLES[section.kind];
+export const getSectionTitle = ({name, kind, shape}) =>
+  name || (kind === 'flatwork' && SHAPES[shape].defaultTitle) || DEFAULT_TITLES[kind];
 
 const formatSectionArea = section => formatArea(calculateSectionQuantities(section).areaSqft);
 

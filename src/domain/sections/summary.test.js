@@ -14,9 +14,9 @@ test('uses the name of a section as its title', () => {
   expect(getSectionTitle(DRIVEWAY)).toBe('Driveway');
 });
 
-test('titles an unnamed section by its kind', () => {
+test('titles an unnamed section by its kind or shape', () => {
   expect([POOL_DECK, WALL, FOOTING, STEPS].map(getSectionTitle)).toEqual([
-    'Slab',
+    'Pool deck',
     'Wall',
     'Footing',
     'Steps',

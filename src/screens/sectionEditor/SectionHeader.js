@@ -20,7 +20,7 @@ const SectionHeader = ({bid, form, onDuplicate, onDelete}) => {
 
   return (
     <StackHeader
-      title={getSectionTitle({name, kind: form.inputs.kind})}
+      title={getSectionTitle({name, kind: form.inputs.kind, shape: form.inputs.flatwork.shape})}
       subtitle={`#${bid.number} · ${bid.customer.name}`}
       menuItems={[
         {

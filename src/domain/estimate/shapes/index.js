@@ -5,6 +5,7 @@
 //   listDimensions(section)           the drawing's measurements: see ../../drawing/dimensions.js
 //   describeSize(section)             the size in words, for a section's row and the quote
 // Optional:
+//   defaultTitle                      the title of an unnamed section, in place of "Slab"
 //   needsFlexibleForms                true when the edge is curved
 //   calculateGridBarFt(section)       replaces the estimate of bar length from the area
 //   getPanelSpans(section)            {lengthFt, widthFt} of a single grid, for joint advice

@@ -33,6 +33,8 @@ const layOutJoints = (section, spacingFt) => {
 };
 
 export const rectWithCutout = {
+  defaultTitle: 'Pool deck',
+
   measureShape: section => {
     const {lengthFt, widthFt, cutoutLengthFt, cutoutWidthFt} = section;
     const {left, top} = getCutoutBounds(section);
