@@ -67,6 +67,14 @@ export const buildSentBid = (overrides = {}) => {
   return {...bid, ...overrides, customer: bid.customer};
 };
 
+/** The `stateBeforeSend` of a bid whose first send the user has not confirmed. */
+export const UNSENT_STATE = {
+  status: 'draft',
+  sentAt: null,
+  sentTotalCents: null,
+  lastFollowUpAt: null,
+};
+
 /** A trial that starts now. */
 export const buildEntitlement = overrides => ({
   active: true,

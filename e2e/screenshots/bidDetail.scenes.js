@@ -1,6 +1,6 @@
 import {test} from '@playwright/test';
 import {buildLongTextData, buildSampleData, SAMPLE_JOB} from '~dev/sampleData';
-import {buildBid, buildData, buildSection, buildSentBid} from '~test/builders';
+import {buildBid, buildData, buildSection, buildSentBid, UNSENT_STATE} from '~test/builders';
 import {
   fillField,
   getVisibleText,
@@ -76,7 +76,7 @@ test('A sent bid with notices, notes and outdated prices', async ({page}) => {
     ...SAMPLE_JOB,
     sentAt: new Date().toISOString(),
     sentTotalCents: 493503,
-    isSendUnconfirmed: true,
+    stateBeforeSend: UNSENT_STATE,
     customerNote: 'We can start the week of April 5. Keep cars off the driveway for 7 days.',
     notes: 'Gate code 4412. Soft ground by the downspout.',
   });

@@ -3,20 +3,22 @@ import {Button, Notice} from '~components/Common';
 import useBidActions from '~hooks/useBidActions';
 import useEntitlementGate from '~hooks/useEntitlementGate';
 
-/** A phone cannot tell whether a message left, so the user can revert a draft's first send. */
+/** A phone cannot tell whether a message left, so the user can undo the send. */
 const UnconfirmedSendNotice = ({bid}) => {
-  const {confirmSend, keepAsDraft} = useBidActions(bid.id);
+  const {confirmSend, undoSend} = useBidActions(bid.id);
   const withEntitlement = useEntitlementGate();
 
-  if (!bid.isSendUnconfirmed) {
+  if (bid.stateBeforeSend === null) {
     return null;
   }
   return (
     <Notice tone="info" icon={Send} title="Marked as sent" onDismiss={confirmSend}>
       <Button
-        label="Not sent? Keep as draft"
+        label={
+          bid.stateBeforeSend.status === 'draft' ? 'Not sent? Keep as draft' : 'Not sent? Undo'
+        }
         variant="surface"
-        onPress={withEntitlement(keepAsDraft)}
+        onPress={withEntitlement(undoSend)}
       />
     </Notice>
   );

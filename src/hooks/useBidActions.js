@@ -1,12 +1,12 @@
 import Tag from 'lucide-react-native/icons/tag';
 import {useDispatch} from 'react-redux';
-import {getCalculatedPriceCents} from '~domain/bids';
+import {calculateTotalsWithoutOverride} from '~domain/bids';
 import {formatMoney} from '~domain/numbers';
 import {deleteBid} from '~redux/reducers/bidsSlice';
 import {
   duplicateBid,
   editBid,
-  keepBidAsDraft,
+  undoBidSend,
   setBidStatus,
   snoozeBid,
   updateBidPrices,
@@ -25,17 +25,18 @@ const useBidActions = bidId => {
     if (bid.priceOverrideCents === null) {
       return false;
     }
-    const oldPriceCents = getCalculatedPriceCents(bid, bidSettings.rates);
-    const newPriceCents = getCalculatedPriceCents({...bid, ...changes}, bidSettings.rates);
-    if (newPriceCents === oldPriceCents) {
+    const oldTotals = calculateTotalsWithoutOverride(bid, bidSettings.rates);
+    const newTotals = calculateTotalsWithoutOverride({...bid, ...changes}, bidSettings.rates);
+    // Costs are compared, because the minimum job charge can hide a change from the price.
+    if (newTotals.subtotalCents === oldTotals.subtotalCents) {
       return true;
     }
     const ownPrice = formatMoney(bid.priceOverrideCents);
-    const newPrice = formatMoney(newPriceCents);
+    const newPrice = formatMoney(newTotals.priceCents);
     return askConfirmation({
       icon: Tag,
       title: 'Keep your own price?',
-      message: `You set ${ownPrice} before tax. This change takes the calculated price from ${formatMoney(oldPriceCents)} to ${newPrice}.`,
+      message: `You set ${ownPrice} before tax. With this change, the calculated price is ${newPrice}.`,
       confirmLabel: `Keep my price, ${ownPrice}`,
       cancelLabel: `Use calculated price, ${newPrice}`,
     });
@@ -58,8 +59,8 @@ const useBidActions = bidId => {
     setStatus: status => dispatch(setBidStatus(bidId, status)),
     updatePrices: () => dispatch(updateBidPrices(bidId)),
     snoozeFollowUp: () => dispatch(snoozeBid(bidId)),
-    confirmSend: () => dispatch(editBid(bidId, {isSendUnconfirmed: false})),
-    keepAsDraft: () => dispatch(keepBidAsDraft(bidId)),
+    confirmSend: () => dispatch(editBid(bidId, {stateBeforeSend: null})),
+    undoSend: () => dispatch(undoBidSend(bidId)),
     duplicateBid: () => dispatch(duplicateBid(bidId)),
     deleteBid: () => dispatch(deleteBid(bidId)),
   };

@@ -45,6 +45,11 @@ textarea {
   outline: none;
 }
 
+/* A picker is all but transparent, which axe would report as low contrast. */
+select {
+  opacity: 0 !important;
+}
+
 #panel {
   display: none;
 }

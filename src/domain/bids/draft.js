@@ -4,7 +4,7 @@ export const DRAFT_STATE = {
   settingsSnapshot: null,
   totals: null,
   sentTotalCents: null,
-  isSendUnconfirmed: false,
+  stateBeforeSend: null,
   sentAt: null,
   decidedAt: null,
   lastFollowUpAt: null,

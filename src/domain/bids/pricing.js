@@ -58,9 +58,8 @@ export const isSnapshotOutdated = (bid, settings) => {
   );
 };
 
-/** The price before tax that the bid has without its price override. */
-export const getCalculatedPriceCents = (bid, rates) =>
-  calculateTotals({...bid, priceOverrideCents: null}, rates).priceCents;
+export const calculateTotalsWithoutOverride = (bid, rates) =>
+  calculateTotals({...bid, priceOverrideCents: null}, rates);
 
 /** Before tax, as in Quick Bid. It is null for a bid without area. */
 export const calculatePricePerSqftCents = ({priceCents, areaSqft}) =>

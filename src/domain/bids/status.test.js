@@ -1,5 +1,5 @@
-import {buildBid, buildSentBid, buildSettings} from '~test/builders';
-import {applyRevertToDraft, applySend, applySnooze, applyStatus} from './status';
+import {buildBid, buildSentBid, buildSettings, UNSENT_STATE} from '~test/builders';
+import {applyUndoSend, applySend, applySnooze, applyStatus} from './status';
 
 const SENT_AT = '2027-03-02T15:00:00.000Z';
 const NOW = '2027-03-12T15:00:00.000Z';
@@ -11,7 +11,7 @@ describe('applyStatus', () => {
       status: 'active',
       sentAt: NOW,
       sentTotalCents: 342078,
-      isSendUnconfirmed: false,
+      stateBeforeSend: null,
     });
   });
 
@@ -55,7 +55,7 @@ describe('applySend', () => {
     expect(applySend(buildBid(), CONTEXT)).toMatchObject({
       status: 'active',
       sentAt: NOW,
-      isSendUnconfirmed: true,
+      stateBeforeSend: UNSENT_STATE,
     });
   });
 
@@ -80,17 +80,39 @@ describe('applySend', () => {
   test('records only the total when an awarded bid is sent again', () => {
     const bid = buildSentBid({status: 'awarded', sentTotalCents: 300000});
 
-    expect(applySend(bid, CONTEXT)).toEqual({...bid, sentTotalCents: 342078});
+    expect(applySend(bid, CONTEXT)).toEqual({
+      ...bid,
+      sentTotalCents: 342078,
+      stateBeforeSend: expect.any(Object),
+    });
+  });
+
+  test('leaves a first send unconfirmed after a second attempt on the same day', () => {
+    const bid = applySend(buildBid(), CONTEXT);
+
+    expect(applySend(bid, CONTEXT).stateBeforeSend).toEqual(UNSENT_STATE);
+  });
+
+  test('confirms a first send when the quote is sent again on a later day', () => {
+    const bid = buildSentBid({stateBeforeSend: UNSENT_STATE});
+
+    expect(applySend(bid, CONTEXT).stateBeforeSend).toBeNull();
   });
 });
 
-describe('applyRevertToDraft', () => {
+describe('applyUndoSend', () => {
   test('restores the draft after an unconfirmed send', () => {
-    expect(applyRevertToDraft(applySend(buildBid(), CONTEXT))).toEqual(buildBid());
+    expect(applyUndoSend(applySend(buildBid(), CONTEXT))).toEqual(buildBid());
+  });
+
+  test('restores the total and date that the customer holds after a repeated send', () => {
+    const bid = buildSentBid({sentTotalCents: 300000});
+
+    expect(applyUndoSend(applySend(bid, CONTEXT))).toEqual(bid);
   });
 
   test('ignores a confirmed send', () => {
-    expect(applyRevertToDraft(buildSentBid()).status).toBe('active');
+    expect(applyUndoSend(buildSentBid()).status).toBe('active');
   });
 });
 

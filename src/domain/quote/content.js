@@ -86,6 +86,7 @@ export const buildQuote = (bid, {profile, settings, now}) => {
     date: formatLongDate(sentBid.sentAt),
     validity: `Valid through ${formatLongDate(expiresAt)}`,
     isRedated: bid.sentAt !== null && bid.sentAt !== sentBid.sentAt,
+    isExpired: expiresAt < now,
     company: describeCompany(profile),
     parties: listParties(sentBid),
     scopeHeading: describeScopeHeading(sentBid),

@@ -115,3 +115,9 @@ test('leaves out the blocks that have no text', () => {
     notes: [],
   });
 });
+
+test('reports the expired quote of a lost bid, which a send does not renew', () => {
+  const bid = buildSentBid({status: 'lost', sentAt: '2027-01-04T15:00:00.000Z'});
+
+  expect(buildTestQuote(bid).isExpired).toBe(true);
+});

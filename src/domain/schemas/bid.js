@@ -29,6 +29,13 @@ const settingsSnapshotSchema = v.object({
   createdAt: timestampSchema,
 });
 
+const sendStateSchema = v.object({
+  status: v.picklist(['draft', 'active', 'awarded', 'lost']),
+  sentAt: v.nullable(timestampSchema),
+  sentTotalCents: v.nullable(v.pipe(v.number(), v.integer())),
+  lastFollowUpAt: v.nullable(timestampSchema),
+});
+
 const hasFieldsOfStatus = ({status, settingsSnapshot, totals, sentAt}) =>
   [settingsSnapshot, totals, sentAt].every(value => (value === null) === (status === 'draft'));
 
@@ -36,7 +43,6 @@ export const bidSchema = v.pipe(
   v.object({
     id: idSchema,
     number: bidNumberSchema,
-    status: v.picklist(['draft', 'active', 'awarded', 'lost']),
     jobName: shortTextSchema,
     customer: customerSchema,
     notes: longTextSchema,
@@ -49,13 +55,11 @@ export const bidSchema = v.pipe(
     priceOverrideCents: v.nullable(jobPriceCentsSchema),
     settingsSnapshot: v.nullable(settingsSnapshotSchema),
     totals: v.nullable(totalsSchema),
-    sentTotalCents: v.nullable(v.pipe(v.number(), v.integer())),
-    isSendUnconfirmed: v.boolean(),
+    ...sendStateSchema.entries,
+    stateBeforeSend: v.nullable(sendStateSchema),
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
-    sentAt: v.nullable(timestampSchema),
     decidedAt: v.nullable(timestampSchema),
-    lastFollowUpAt: v.nullable(timestampSchema),
   }),
   v.check(
     hasFieldsOfStatus,

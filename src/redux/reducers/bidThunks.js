@@ -1,7 +1,7 @@
 import {v4 as createId} from 'uuid';
 import {
   applyBidChanges,
-  applyRevertToDraft,
+  applyUndoSend,
   applySend,
   applySnooze,
   applyStatus,
@@ -50,6 +50,6 @@ export const updateBidPrices = bidId =>
 export const markBidSent = (bidId, sentAt = new Date()) =>
   transformBid(bidId, (bid, {settings}) => applySend(bid, {settings, now: sentAt}));
 
-export const keepBidAsDraft = bidId => transformBid(bidId, applyRevertToDraft);
+export const undoBidSend = bidId => transformBid(bidId, applyUndoSend);
 
 export const snoozeBid = bidId => transformBid(bidId, applySnooze);

@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 import {bidSchema} from '~domain/schemas/bid';
-import {buildBid, buildSentBid, buildSettings} from '~test/builders';
+import {buildBid, buildSentBid, buildSettings, UNSENT_STATE} from '~test/builders';
 import {createTestStore} from '~test/createTestStore';
 import {deleteBid, selectBid, selectBids, selectBidTotals} from './bidsSlice';
 import {
   createBid,
   duplicateBid,
   editBid,
-  keepBidAsDraft,
+  undoBidSend,
   markBidSent,
   snoozeBid,
   updateBidPrices,
@@ -117,10 +117,10 @@ describe('a new price in Settings', () => {
   });
 
   test('applies to a bid that is kept as a draft', () => {
-    const store = createTestStore({bids: [buildSentBid({isSendUnconfirmed: true})]});
+    const store = createTestStore({bids: [buildSentBid({stateBeforeSend: UNSENT_STATE})]});
     raiseConcretePrice(store);
 
-    store.dispatch(keepBidAsDraft('bid-1'));
+    store.dispatch(undoBidSend('bid-1'));
 
     expect(getTotalCents(store)).toBe(357265);
   });

@@ -18,7 +18,7 @@ const handleBidChange = (action, {dispatch, getState, getOriginalState}) => {
   dispatch(reconcileReminders());
 
   // A send asks for itself, so that the system's dialog does not collide with the composer.
-  const isActivatedByHand = previousBid?.status === 'draft' && !bid.isSendUnconfirmed;
+  const isActivatedByHand = previousBid?.status === 'draft' && bid.stateBeforeSend === null;
   if (isActivatedByHand) {
     dispatch(requestReminderPermission());
   }

@@ -1,8 +1,8 @@
 import {createFakeServices} from '~dev/fakes/createFakeServices';
 import {createStore} from '~redux/store';
-import {buildBid, buildData, buildSentBid, TEST_NOW} from '~test/builders';
+import {buildBid, buildData, buildSentBid, TEST_NOW, UNSENT_STATE} from '~test/builders';
 import {deleteBid} from './bidsSlice';
-import {editBid, keepBidAsDraft, markBidSent, setBidStatus, snoozeBid} from './bidThunks';
+import {editBid, undoBidSend, markBidSent, setBidStatus, snoozeBid} from './bidThunks';
 import {addReminderListeners} from './reminderListeners';
 import {reconcileReminders} from './reminderThunks';
 import {updateSettings} from './settingsSlice';
@@ -53,11 +53,11 @@ describe('the scheduled reminder', () => {
   test.each([
     ['awarded', setBidStatus('bid-1', 'awarded')],
     ['lost', setBidStatus('bid-1', 'lost')],
-    ['kept as a draft', keepBidAsDraft('bid-1')],
+    ['kept as a draft', undoBidSend('bid-1')],
     ['deleted', deleteBid('bid-1')],
   ])('is cancelled when its bid is %s', async (description, action) => {
     const {notifications, dispatchAndSettle} = await setUpListeners([
-      buildSentBid({isSendUnconfirmed: true}),
+      buildSentBid({stateBeforeSend: UNSENT_STATE}),
     ]);
 
     await dispatchAndSettle(action);

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {Button} from '~components/Common';
 import {FormSheet, MoneyField} from '~components/Form';
-import {getCalculatedPriceCents} from '~domain/bids';
+import {calculateTotalsWithoutOverride} from '~domain/bids';
 import {calculateTotals} from '~domain/estimate';
 import {formatMoney, formatMoneyInput} from '~domain/numbers';
 import {createMoneyInputSchema} from '~domain/schemas/inputs';
@@ -15,7 +15,7 @@ const overrideFormSchema = v.object({
 
 /** Closes with {priceOverrideCents}, which is null for the calculated price. */
 const PriceOverrideSheet = ({title, bid, rates, onClose}) => {
-  const calculatedPriceCents = getCalculatedPriceCents(bid, rates);
+  const calculatedPriceCents = calculateTotalsWithoutOverride(bid, rates).priceCents;
   const form = useValidatedForm(overrideFormSchema, {
     priceOverrideCents: formatMoneyInput(bid.priceOverrideCents ?? calculatedPriceCents),
   });

@@ -173,6 +173,19 @@ describe('a price override', () => {
 
     expect(getHeading(expectedTotal)).toBeOnTheScreen();
   });
+
+  test('is questioned after a change of scope that the minimum job charge hides', async () => {
+    await renderBidDetail(buildBid({priceOverrideCents: 400000}), {
+      settings: {rates: {minimumJobCents: 900000}},
+    });
+    await pressButton('Add Extra');
+    await fillField('Name', 'Permit');
+    await fillField('Unit cost', '150');
+
+    await pressButton('Save');
+
+    expect(getHeading('Keep your own price?')).toBeOnTheScreen();
+  });
 });
 
 test('opens the dialer, messages, mail and the map for the customer', async () => {

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {selectBids} from '~redux/reducers/bidsSlice';
 import {pressButtons, renderBidDetail} from '~test/bidDetailActions';
-import {buildBid, buildLineItem, buildSentBid} from '~test/builders';
+import {buildBid, buildLineItem, buildSentBid, UNSENT_STATE} from '~test/builders';
 import {renderApp} from '~test/renderApp';
 import {fillField, pressButton} from '~test/userActions';
 
@@ -11,7 +11,7 @@ describe('without an entitlement', () => {
   const ACTIVE_BID = buildSentBid({
     sentAt: '2027-02-22T15:00:00.000Z',
     sentTotalCents: 300000,
-    isSendUnconfirmed: true,
+    stateBeforeSend: UNSENT_STATE,
     lineItems: [buildLineItem()],
   });
 

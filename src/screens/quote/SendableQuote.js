@@ -54,6 +54,13 @@ const SendableQuote = ({bid}) => {
           message="This quote changed or expired since you sent it, so it goes out with today's date."
         />
       )}
+      {quote.isExpired && (
+        <Notice
+          tone="warning"
+          icon={CalendarClock}
+          message="This quote has expired. To send it with today's date, reopen the bid first."
+        />
+      )}
       <QuoteDocument ref={viewRef} quote={quote} onLogoLoadEnd={onLogoLoadEnd} />
     </Screen>
   );
