@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import useTheme from '~hooks/useTheme';
 import {sizes} from '~theme';
 
@@ -8,4 +9,5 @@ const Icon = ({icon: LucideIcon, color = 'text', size = sizes.icon}) => {
   return <LucideIcon aria-hidden color={colors[color]} size={size} style={{minWidth: size}} />;
 };
 
-export default Icon;
+// A form renders on every keystroke, and an SVG is slow to render.
+export default memo(Icon);
