@@ -16,7 +16,8 @@ export const findChanges = ({profile, settings, bids}, manifest = EMPTY_MANIFEST
   const isInManifest = bid => bid.id in bidUpdatedAtById;
 
   const changedBids = bids.filter(bid => bid.updatedAt !== bidUpdatedAtById[bid.id]);
-  const deletedBidCount = Object.keys(bidUpdatedAtById).length - bids.filter(isInManifest).length;
+  const addedBidCount = changedBids.filter(bid => !isInManifest(bid)).length;
+  const deletedBidCount = Object.keys(bidUpdatedAtById).length + addedBidCount - bids.length;
   const isProfileChanged = profile !== null && profile.updatedAt !== profileUpdatedAt;
   const areSettingsChanged = settings.updatedAt !== settingsUpdatedAt;
 

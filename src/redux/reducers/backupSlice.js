@@ -1,6 +1,7 @@
 import {createSelector, createSlice} from '@reduxjs/toolkit';
 import {findChanges} from '~domain/backup/changes';
 import {isBackupPromptDue} from '~domain/backup/prompt';
+import {selectBids} from './bidsSlice';
 
 const initialState = {
   // 'signedOut', 'signedIn', or 'expired' after the server refused the token.
@@ -60,8 +61,8 @@ export const selectLastBackup = ({backup}) =>
   backup.lastBackup?.email === backup.email ? backup.lastBackup : null;
 
 export const selectBackupData = createSelector(
-  [state => state.profile, state => state.settings, state => state.bids.entities],
-  (profile, settings, bidsById) => ({profile, settings, bids: Object.values(bidsById)}),
+  [state => state.profile, state => state.settings, selectBids],
+  (profile, settings, bids) => ({profile, settings, bids}),
 );
 
 export const selectLocalBidCount = state => state.bids.ids.length;

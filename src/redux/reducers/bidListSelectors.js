@@ -12,15 +12,18 @@ export const selectFollowUpDays = state => state.settings.followUpDays;
 
 export const selectBidSummary = createSelector([selectBids], summarizeBids);
 
-const selectBidsNewestFirst = createSelector([selectBids], sortNewestFirst);
+const selectFilteredBids = createSelector(
+  [selectBids, (state, {filter}) => filter],
+  (bids, filter) => sortNewestFirst(filterByStatus(bids, filter)),
+);
 
 const selectOrderedBids = createSelector(
-  [selectBidsNewestFirst, selectFollowUpDays, (state, {now}) => now],
+  [selectFilteredBids, selectFollowUpDays, (state, {now}) => now],
   moveOverdueFirst,
 );
 
-/** Takes (state, {filter, query, now}). A new `filter` or `query` reuses the order. */
+/** Takes (state, {filter, query, now}). A new `query` reuses the order. */
 export const selectListedBids = createSelector(
-  [selectOrderedBids, (state, {filter}) => filter, (state, {query}) => query],
-  (bids, filter, query) => searchBids(filterByStatus(bids, filter), query),
+  [selectOrderedBids, (state, {query}) => query],
+  searchBids,
 );
