@@ -121,6 +121,7 @@ module.exports = [
     languageOptions: {globals: globals.node},
   },
   {files: ['dev/preview/**', 'e2e/**'], languageOptions: {globals: globals.browser}},
+  {files: ['bench/**'], languageOptions: {globals: globals.jest}},
   {
     files: TEST_FILES,
     languageOptions: {globals: globals.jest},
