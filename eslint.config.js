@@ -31,7 +31,11 @@ const MISSING_IN_HERMES = 'Hermes does not implement this.';
 const IMPORT_ZONES = [
   {target: ['./src', './index.js'], from: ['./dev', './test', './server']},
   {target: './src/domain', from: './src', except: ['./domain']},
-  {target: './src/services', from: './src', except: ['./services', './domain', './utils']},
+  {
+    target: './src/services',
+    from: './src',
+    except: ['./services', './domain', './theme', './utils'],
+  },
   {
     target: './src/redux',
     from: './src',
@@ -56,13 +60,24 @@ module.exports = [
     plugins: {'import-x': importX},
     // React Native defines this global, but its ESLint configuration omits it.
     languageOptions: {globals: {performance: 'readonly'}},
-    settings: {'import-x/resolver': {'babel-module': {}}, 'import-x/ignore': ['node_modules']},
+    settings: {
+      'import-x/resolver': {'babel-module': {}},
+      'import-x/ignore': ['node_modules'],
+      'import-x/internal-regex': '^~',
+    },
     rules: {
       curly: 'error',
       'import-x/default': 'error',
       'import-x/named': 'error',
       'import-x/no-duplicates': 'error',
       'import-x/no-unresolved': ['error', {ignore: ['^[^.~]']}],
+      'import-x/order': [
+        'error',
+        {
+          alphabetize: {order: 'asc', caseInsensitive: true},
+          groups: ['builtin', 'external', 'internal', 'parent', ['sibling', 'index']],
+        },
+      ],
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', {ignoreRestSiblings: true}],
       'prefer-const': 'error',

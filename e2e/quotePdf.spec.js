@@ -3,7 +3,7 @@ import {extractText} from 'unpdf';
 import {buildLongTextData, buildSampleData, SAMPLE_JOB} from '~dev/sampleData';
 import {buildQuote, renderQuoteHtml} from '~domain/quote';
 import {buildBid, buildData, buildProfile, TEST_NOW} from '~test/builders';
-import {lightColors} from '~theme';
+import {lightPalette} from '~theme';
 import {drawLogo, TALL_LOGO_SIZE, WIDE_LOGO_SIZE} from './support/drawLogo';
 
 // US Letter inside its margins, in CSS pixels.
@@ -14,7 +14,7 @@ test.use({viewport: PAGE_SIZE});
 /** Prints the first bid to quote.pdf in the test's output, and resolves to the text of each page. */
 const printQuote = async (page, {bids, profile, settings}) => {
   await page.setContent(
-    renderQuoteHtml(buildQuote(bids[0], {profile, settings, now: TEST_NOW}), lightColors),
+    renderQuoteHtml(buildQuote(bids[0], {profile, settings, now: TEST_NOW}), lightPalette),
   );
   const pdf = await page.pdf({preferCSSPageSize: true, path: test.info().outputPath('quote.pdf')});
   const {text: pageTexts} = await extractText(new Uint8Array(pdf));

@@ -13,12 +13,12 @@ import {
   snoozeBid,
   updateBidPrices,
 } from '~redux/reducers/bidThunks';
-import {saveProfile} from '~redux/reducers/companySlice';
+import {saveProfile} from '~redux/reducers/companyProfileSlice';
 import {updateSettings} from '~redux/reducers/settingsSlice';
+import {TEST_NOW} from './builders';
 import defaultRates from './fixtures/default-rates.json';
 import {FORMAT_1_DATA} from './fixtures/format1';
 import {getUserData} from './launchStore';
-import {TEST_NOW} from './builders';
 
 const SECTIONS = FORMAT_1_DATA.bids.flatMap(bid => bid.sections);
 

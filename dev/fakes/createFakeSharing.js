@@ -23,11 +23,11 @@ export const createFakeSharing = () => {
       return openComposer('sendEmail', content);
     },
 
-    sendText: async content => {
+    sendSms: async content => {
       if (!content.imageUri?.startsWith('data:image/')) {
         throw createServiceError('failed', 'imageUri must be the data: URI of an image.');
       }
-      return openComposer('sendText', content);
+      return openComposer('sendSms', content);
     },
 
     shareFile: async content => {

@@ -19,7 +19,7 @@ const openBid = async (page, data) => {
 
 const openSection = async (page, section) => {
   await openBid(page, buildData({bids: [buildBid({sections: [section]})]}));
-  await pressButton(page, /^(Slab|Wall|Steps),/);
+  await pressButton(page, /^(Slab|Pool deck|Wall|Steps),/);
 };
 
 const openNewSection = async page => {

@@ -1,10 +1,10 @@
 import {Badge} from '~components/Common';
-import {STATUS_LABELS} from '~domain/bidList';
+import {BID_STATUS_LABELS} from '~domain/bidList';
 
 const STATUS_TONES = {draft: 'neutral', active: 'info', awarded: 'success', lost: 'error'};
 
 const BidStatusBadge = ({status}) => (
-  <Badge label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
+  <Badge label={BID_STATUS_LABELS[status]} tone={STATUS_TONES[status]} />
 );
 
 export default BidStatusBadge;

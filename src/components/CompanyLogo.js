@@ -1,5 +1,5 @@
 import {Image, StyleSheet} from 'react-native';
-import {lightColors, radii} from '~theme';
+import {lightPalette, radii} from '~theme';
 
 // On white in both themes, as on the quote: most logos are dark artwork on a clear background.
 const CompanyLogo = ({uri, size}) => (
@@ -13,7 +13,7 @@ const CompanyLogo = ({uri, size}) => (
 );
 
 const styles = StyleSheet.create({
-  logo: {backgroundColor: lightColors.surface, borderRadius: radii.input},
+  logo: {backgroundColor: lightPalette.surface, borderRadius: radii.input},
 });
 
 export default CompanyLogo;

@@ -1,6 +1,6 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import {Button, Notice} from '~components/Common';
-import useReminderPermission from '~hooks/useReminderPermission';
+import useReminderPermission from '~hooks/reminders/useReminderPermission';
 
 const RemindersOffNotice = () => {
   const {isDenied, openSettings} = useReminderPermission();

@@ -1,12 +1,11 @@
 import {memo} from 'react';
 import Svg, {Path} from 'react-native-svg';
 import {buildSectionThumbnail} from '~domain/drawing';
-import useTheme from '~hooks/useTheme';
+import useTheme from '~hooks/ui/useTheme';
 
-/** A section's outline and joints. `colors` replaces the theme's, for a quote that is always light. */
-const SectionThumbnail = ({section, width, height, colors}) => {
-  const theme = useTheme();
-  const {slab, joint, text} = colors ?? theme.colors;
+/** A section's outline and joints. */
+const SectionThumbnail = ({section, width, height}) => {
+  const {slab, joint, text} = useTheme().colors;
   const {paths} = buildSectionThumbnail(section, {width, height});
 
   return (

@@ -1,7 +1,7 @@
 import Send from 'lucide-react-native/icons/send';
 import {Button, Notice} from '~components/Common';
-import useBidActions from '~hooks/useBidActions';
-import useEntitlementGate from '~hooks/useEntitlementGate';
+import useBidActions from '~hooks/bids/useBidActions';
+import useEntitlementGate from '~hooks/subscription/useEntitlementGate';
 
 /** A phone cannot tell whether a message left, so the user can undo the send. */
 const UnconfirmedSendNotice = ({bid}) => {

@@ -4,7 +4,7 @@ import {format} from 'date-fns/format';
 import {isSameYear} from 'date-fns/isSameYear';
 
 /** "March 2, 2027" */
-export const formatLongDate = date => format(date, 'MMMM d, yyyy');
+export const formatFullDate = date => format(date, 'MMMM d, yyyy');
 
 /** "Mar 2", or "Mar 2, 2026" in another year. */
 export const formatShortDate = (date, now) =>

@@ -4,7 +4,7 @@ import BottomSheet from '~components/Sheets/BottomSheet';
 import {ANIMATION_DURATION_MS} from '~theme';
 import {SheetContext} from './contexts';
 
-// All sheets take turns in one modal, because iOS drops a modal that opens while another closes.
+// All sheets share one Modal, because iOS drops a modal that opens while another closes.
 const SheetProvider = ({children}) => {
   const [sheet, setSheet] = useState(null);
   const [isOpen, setIsOpen] = useState(false);

@@ -4,11 +4,11 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import useEntitlementRefresh from '~hooks/useEntitlementRefresh';
-import useReminderEvents from '~hooks/useReminderEvents';
-import useReminderSync from '~hooks/useReminderSync';
-import useStaleTokenCleanup from '~hooks/useStaleTokenCleanup';
-import useTheme from '~hooks/useTheme';
+import useStaleTokenCleanup from '~hooks/backup/useStaleTokenCleanup';
+import useReminderEvents from '~hooks/reminders/useReminderEvents';
+import useReminderSync from '~hooks/reminders/useReminderSync';
+import useEntitlementRefresh from '~hooks/subscription/useEntitlementRefresh';
+import useTheme from '~hooks/ui/useTheme';
 import AppStack from './AppStack';
 
 const AppNavigation = () => {

@@ -1,8 +1,7 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import useCompany from '~hooks/useCompany';
+import useCompanyProfile from '~hooks/settings/useCompanyProfile';
 import BackupScreen from '~screens/backup/BackupScreen';
 import BidDetailScreen from '~screens/bidDetail/BidDetailScreen';
-import BidRouteGuard from '~screens/bidDetail/BidRouteGuard';
 import BidFormScreen from '~screens/bidForm/BidFormScreen';
 import CompanyProfileScreen from '~screens/company/CompanyProfileScreen';
 import OnboardingScreen from '~screens/company/OnboardingScreen';
@@ -21,13 +20,14 @@ import UnitPricesScreen from '~screens/settings/UnitPricesScreen';
 import PaywallScreen from '~screens/subscription/PaywallScreen';
 import SubscriptionStatusScreen from '~screens/subscription/SubscriptionStatusScreen';
 import AppTabs from './AppTabs';
+import BidRouteGuard from './BidRouteGuard';
 
 const Stack = createNativeStackNavigator();
 
 const renderBidRouteGuard = props => <BidRouteGuard {...props} />;
 
 const AppStack = () => {
-  const {profile} = useCompany();
+  const {profile} = useCompanyProfile();
 
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Icon, ThemedText, Touchable} from '~components/Common';
-import useThemedStyles from '~hooks/useThemedStyles';
+import useThemedStyles from '~hooks/ui/useThemedStyles';
 import {spacing} from '~theme';
 
 const BottomTabs = ({state, descriptors, navigation, insets}) => {

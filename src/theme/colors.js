@@ -1,5 +1,5 @@
 // The header is navy in both themes, so what sits on it is shared.
-const sharedColors = {
+const commonPalette = {
   accent: '#F2A154',
   onAccent: '#0B2742',
   onHeader: '#FFFFFF',
@@ -21,8 +21,8 @@ const sharedColors = {
 };
 
 // A tone is a pair: its text color, such as `error`, and the background for it, `errorTint`.
-export const lightColors = {
-  ...sharedColors,
+export const lightPalette = {
+  ...commonPalette,
   background: '#F7F9FC',
   surface: '#FFFFFF',
   surfaceMuted: '#EEF2F7',
@@ -36,6 +36,7 @@ export const lightColors = {
   onPrimary: '#FFFFFF',
   slab: '#E3E8EF',
   joint: '#C2570C',
+  accentIcon: '#C2570C',
   neutral: '#475569',
   neutralTint: '#E8EDF3',
   info: '#1D4ED8',
@@ -48,8 +49,8 @@ export const lightColors = {
   warningTint: '#FFEDD5',
 };
 
-const darkColors = {
-  ...sharedColors,
+const darkPalette = {
+  ...commonPalette,
   background: '#0F172A',
   surface: '#1E293B',
   surfaceMuted: '#293548',
@@ -63,6 +64,7 @@ const darkColors = {
   onPrimary: '#0B2742',
   slab: '#334155',
   joint: '#F2A154',
+  accentIcon: '#F2A154',
   neutral: '#CBD5E1',
   neutralTint: '#334155',
   info: '#A8CBFF',
@@ -76,6 +78,6 @@ const darkColors = {
 };
 
 export const themes = {
-  light: {scheme: 'light', colors: lightColors},
-  dark: {scheme: 'dark', colors: darkColors},
+  light: {scheme: 'light', colors: lightPalette},
+  dark: {scheme: 'dark', colors: darkPalette},
 };

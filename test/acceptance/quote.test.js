@@ -191,7 +191,7 @@ describe('sending', () => {
 
   test.each([
     ['Email', {method: 'sendEmail', recipient: 'alvarez@example.com', filePath}],
-    ['Text', {method: 'sendText', recipient: '(614) 555-0177', imageUri: SAMPLE_IMAGE_URI}],
+    ['Text', {method: 'sendSms', recipient: '(614) 555-0177', imageUri: SAMPLE_IMAGE_URI}],
     ['Share PDF', {method: 'shareFile', filePath}],
   ])(
     '%s opens with the quote attached and the total in the message',

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import useTheme from '~hooks/useTheme';
+import useTheme from '~hooks/ui/useTheme';
 import {radii, spacing} from '~theme';
 import Icon from './Icon';
 import ThemedText from './ThemedText';

@@ -1,6 +1,6 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import useTheme from '~hooks/useTheme';
-import useThemedStyles from '~hooks/useThemedStyles';
+import useTheme from '~hooks/ui/useTheme';
+import useThemedStyles from '~hooks/ui/useThemedStyles';
 import {radii, sizes, spacing} from '~theme';
 import Icon from './Icon';
 import ThemedText from './ThemedText';
@@ -15,8 +15,17 @@ const LABEL_COLORS = {
   link: 'info',
 };
 
-/** `surface` is the compact button inside a Notice. */
-const Button = ({label, icon, variant = 'primary', isBusy, isDisabled, style, ...props}) => {
+/** `surface` is the compact variant inside a Notice. `isPressIgnored` disables without dimming. */
+const Button = ({
+  label,
+  icon,
+  variant = 'primary',
+  isBusy,
+  isDisabled,
+  isPressIgnored,
+  style,
+  ...props
+}) => {
   const {colors} = useTheme();
   const styles = useThemedStyles(createStyles);
   const color = LABEL_COLORS[variant];
@@ -25,7 +34,7 @@ const Button = ({label, icon, variant = 'primary', isBusy, isDisabled, style, ..
     <Touchable
       label={label}
       aria-busy={isBusy}
-      isDisabled={Boolean(isDisabled || isBusy)}
+      isDisabled={Boolean(isDisabled || isBusy || isPressIgnored)}
       style={[styles.button, styles[variant], isDisabled && !isBusy && styles.disabled, style]}
       {...props}>
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
@@ -47,7 +56,7 @@ const createStyles = colors =>
       alignItems: 'center',
       borderRadius: radii.button,
       flexDirection: 'row',
-      gap: 6,
+      gap: spacing.inline,
       justifyContent: 'center',
       minHeight: sizes.control,
       paddingHorizontal: spacing.sm,

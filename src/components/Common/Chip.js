@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import useThemedStyles from '~hooks/useThemedStyles';
+import useThemedStyles from '~hooks/ui/useThemedStyles';
 import {radii, spacing} from '~theme';
 import Icon from './Icon';
 import ThemedText from './ThemedText';
@@ -31,7 +31,7 @@ const createStyles = colors =>
       backgroundColor: colors.surfaceMuted,
       borderRadius: radii.button,
       flexDirection: 'row',
-      gap: 6,
+      gap: spacing.inline,
       justifyContent: 'center',
       paddingHorizontal: spacing.md,
     },

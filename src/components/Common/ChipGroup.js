@@ -1,8 +1,7 @@
 import {useRef, useState} from 'react';
-import {StyleSheet} from 'react-native';
-import {sizes} from '~theme';
+import {ScrollView, StyleSheet} from 'react-native';
+import {sizes, spacing} from '~theme';
 import Chip from './Chip';
-import ChipRow from './ChipRow';
 
 /** A choice of one among `options`, each {value, label, icon?}. */
 const ChipGroup = ({label, options, value, onChange}) => {
@@ -17,7 +16,15 @@ const ChipGroup = ({label, options, value, onChange}) => {
     });
 
   return (
-    <ChipRow ref={rowRef} role="radiogroup" aria-label={label}>
+    <ScrollView
+      ref={rowRef}
+      role="radiogroup"
+      aria-label={label}
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}>
       {options.map(option => (
         <Chip
           key={option.value}
@@ -30,10 +37,15 @@ const ChipGroup = ({label, options, value, onChange}) => {
           style={styles.chip}
         />
       ))}
-    </ChipRow>
+    </ScrollView>
   );
 };
 
-const styles = StyleSheet.create({chip: {flexGrow: 1}});
+const styles = StyleSheet.create({
+  // The row scrolls through the page's padding to the screen's edges.
+  scrollView: {flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg},
+  content: {flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg},
+  chip: {flexGrow: 1},
+});
 
 export default ChipGroup;

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import useTheme from '~hooks/useTheme';
+import useTheme from '~hooks/ui/useTheme';
 import {sizes} from '~theme';
 
 /** Draws a Lucide icon in a color of the theme. The text beside it carries the meaning. */

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import useThemedStyles from '~hooks/useThemedStyles';
-import {radii} from '~theme';
+import useThemedStyles from '~hooks/ui/useThemedStyles';
+import {radii, sizes} from '~theme';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
@@ -11,7 +11,7 @@ const IconButton = ({icon, variant = 'plain', color = ICON_COLORS[variant], ...p
 
   return (
     <Touchable style={[styles.button, styles[variant]]} {...props}>
-      <Icon icon={icon} color={color} size={variant === 'accent' ? 24 : undefined} />
+      <Icon icon={icon} color={color} size={variant === 'accent' ? sizes.largeIcon : sizes.icon} />
     </Touchable>
   );
 };
@@ -20,7 +20,12 @@ const createStyles = colors =>
   StyleSheet.create({
     button: {alignItems: 'center', justifyContent: 'center'},
     header: {borderColor: colors.headerLine, borderRadius: radii.round, borderWidth: 1},
-    accent: {backgroundColor: colors.accent, borderRadius: radii.button, height: 48, width: 48},
+    accent: {
+      backgroundColor: colors.accent,
+      borderRadius: radii.button,
+      height: sizes.compactControl,
+      width: sizes.compactControl,
+    },
   });
 
 export default IconButton;

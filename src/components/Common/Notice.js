@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import {StyleSheet, View} from 'react-native';
-import useAnnouncement from '~hooks/useAnnouncement';
-import useTheme from '~hooks/useTheme';
+import useAnnouncement from '~hooks/ui/useAnnouncement';
+import useTheme from '~hooks/ui/useTheme';
 import {radii, spacing} from '~theme';
 import ButtonRow from './ButtonRow';
 import Icon from './Icon';

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import useThemedStyles from '~hooks/useThemedStyles';
+import useThemedStyles from '~hooks/ui/useThemedStyles';
 import {fonts, radii, spacing} from '~theme';
 import ThemedText from './ThemedText';
 import Touchable from './Touchable';

@@ -1,5 +1,5 @@
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
-import useTheme from '~hooks/useTheme';
+import useTheme from '~hooks/ui/useTheme';
 import {spacing} from '~theme';
 import ThemedText from './ThemedText';
 

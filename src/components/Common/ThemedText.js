@@ -1,5 +1,5 @@
 import {Text} from 'react-native';
-import useTheme from '~hooks/useTheme';
+import useTheme from '~hooks/ui/useTheme';
 import {MAX_FONT_SCALE, typography} from '~theme';
 
 /** `variant` names an entry of the theme's typography, and `color` one of its colors. */

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import useTheme from '~hooks/useTheme';
-import {radii} from '~theme';
+import useTheme from '~hooks/ui/useTheme';
+import {radii, sizes} from '~theme';
 import Icon from './Icon';
 
 /** An icon on a tinted disc. `tone` is 'neutral', 'info', 'success', 'warning' or 'error'. */
@@ -9,7 +9,7 @@ const ToneIcon = ({icon, tone}) => {
 
   return (
     <View style={[styles.disc, {backgroundColor: colors[`${tone}Tint`]}]}>
-      <Icon icon={icon} color={tone} size={24} />
+      <Icon icon={icon} color={tone} size={sizes.largeIcon} />
     </View>
   );
 };

@@ -1,10 +1,10 @@
 import {Pressable, StyleSheet} from 'react-native';
-import useSinglePress from '~hooks/useSinglePress';
+import useSinglePress from '~hooks/ui/useSinglePress';
 import {sizes} from '~theme';
 
 /** The base of every control: a role, a label, a thumb-sized target and pressed feedback. */
 const Touchable = ({label, role = 'button', isDisabled = false, onPress, style, ...props}) => {
-  const pressOnce = useSinglePress(onPress);
+  const handleSinglePress = useSinglePress(onPress);
   if (!label) {
     throw new Error(`Touchable with role "${role}" requires a label`);
   }
@@ -15,7 +15,7 @@ const Touchable = ({label, role = 'button', isDisabled = false, onPress, style, 
       aria-label={label}
       disabled={isDisabled}
       // Two quick taps on a checkbox or a switch mean on and off again.
-      onPress={role === 'button' ? pressOnce : () => onPress()}
+      onPress={role === 'button' ? handleSinglePress : () => onPress()}
       style={({pressed}) => [styles.target, style, pressed && styles.pressed]}
       {...props}
     />

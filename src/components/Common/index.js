@@ -4,7 +4,6 @@ export {default as ButtonRow} from './ButtonRow';
 export {default as Card} from './Card';
 export {default as Chip} from './Chip';
 export {default as ChipGroup} from './ChipGroup';
-export {default as ChipRow} from './ChipRow';
 export {default as Columns} from './Columns';
 export {default as Divider} from './Divider';
 export {default as FadeInView} from './FadeInView';

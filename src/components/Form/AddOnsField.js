@@ -4,14 +4,18 @@ import {StyleSheet, View} from 'react-native';
 import {Card, Chip, ThemedText} from '~components/Common';
 import {ADD_ONS} from '~domain/estimate';
 import {ADD_ON_KINDS} from '~domain/schemas/values';
-import useFormInput from '~hooks/useFormInput';
-import {spacing} from '~theme';
+import useFormInput from '~hooks/forms/useFormInput';
+import {sizes, spacing} from '~theme';
 
 const AddOnsField = ({form, name}) => {
   const {input: addOns, setInput} = useFormInput({form, name, label: 'Add-ons'});
 
   const toggleAddOn = toggledKind =>
-    setInput(ADD_ON_KINDS.filter(kind => addOns.includes(kind) !== (kind === toggledKind)));
+    setInput(
+      ADD_ON_KINDS.filter(kind =>
+        kind === toggledKind ? !addOns.includes(kind) : addOns.includes(kind),
+      ),
+    );
 
   return (
     <Card>
@@ -35,7 +39,12 @@ const AddOnsField = ({form, name}) => {
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md},
-  checkbox: {flexBasis: '45%', flexGrow: 1, justifyContent: 'flex-start', minHeight: 48},
+  checkbox: {
+    flexBasis: '45%',
+    flexGrow: 1,
+    justifyContent: 'flex-start',
+    minHeight: sizes.compactControl,
+  },
 });
 
 export default AddOnsField;

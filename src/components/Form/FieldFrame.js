@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {ThemedText} from '~components/Common';
-import useAnnouncement from '~hooks/useAnnouncement';
-import useThemedStyles from '~hooks/useThemedStyles';
+import useAnnouncement from '~hooks/ui/useAnnouncement';
+import useThemedStyles from '~hooks/ui/useThemedStyles';
 import {radii, sizes, spacing} from '~theme';
 
 /** A field's label, its box, and below it the error or the hint. */

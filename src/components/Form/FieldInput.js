@@ -2,8 +2,8 @@ import {useEffect, useRef} from 'react';
 import {Platform, Pressable, StyleSheet, TextInput} from 'react-native';
 import {KeyboardController} from 'react-native-keyboard-controller';
 import {ThemedText} from '~components/Common';
-import useTheme from '~hooks/useTheme';
-import {ANIMATION_DURATION_MS, fonts, MAX_FONT_SCALE, spacing, typography} from '~theme';
+import useTheme from '~hooks/ui/useTheme';
+import {ANIMATION_DURATION_MS, fonts, MAX_FONT_SCALE, sizes, spacing, typography} from '~theme';
 
 export const DECIMAL_INPUT_PROPS = {
   keyboardType: 'decimal-pad',
@@ -48,7 +48,7 @@ const FieldInput = ({
   // TextInput's own selectTextOnFocus selects on Android when the box is next resized, in the
   // middle of typing, and on iOS ignores a focus from the keyboard toolbar.
   const handleFocus = () => {
-    onFocusChange(true);
+    onFocusChange?.(true);
     if (selectTextOnFocus) {
       inputRef.current.setSelection(0, inputProps.value.length);
     }
@@ -70,7 +70,7 @@ const FieldInput = ({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         onFocus={handleFocus}
-        onBlur={() => onFocusChange(false)}
+        onBlur={() => onFocusChange?.(false)}
         style={[
           styles.input,
           inputProps.value === '' && styles.placeholder,
@@ -91,7 +91,7 @@ const FieldInput = ({
 
 const styles = StyleSheet.create({
   row: {alignItems: 'center', flex: 1, flexDirection: 'row', paddingHorizontal: spacing.md},
-  input: {...typography.input, flex: 1, minHeight: 48, minWidth: 0, padding: 0},
+  input: {...typography.input, flex: 1, minHeight: sizes.compactControl, minWidth: 0, padding: 0},
   placeholder: {fontFamily: fonts.regular},
   multilineInput: {minHeight: 112, paddingVertical: spacing.md, textAlignVertical: 'top'},
 });

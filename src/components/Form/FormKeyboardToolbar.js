@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {DefaultKeyboardToolbarTheme, KeyboardToolbar} from 'react-native-keyboard-controller';
-import useIsKeyboardVisible from '~hooks/useIsKeyboardVisible';
-import useTheme from '~hooks/useTheme';
+import useIsKeyboardVisible from '~hooks/ui/useIsKeyboardVisible';
+import useTheme from '~hooks/ui/useTheme';
 
 // The toolbar's 42 pt, and the 11 pt by which it floats above the keyboard of iOS 26.
 export const KEYBOARD_TOOLBAR_HEIGHT = 53;

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import useFormInput from '~hooks/useFormInput';
-import useThemedStyles from '~hooks/useThemedStyles';
+import useFormInput from '~hooks/forms/useFormInput';
+import useThemedStyles from '~hooks/ui/useThemedStyles';
 import {spacing} from '~theme';
 import FieldFrame from './FieldFrame';
 import FieldInput, {DECIMAL_INPUT_PROPS} from './FieldInput';
@@ -11,7 +11,7 @@ import FieldInput, {DECIMAL_INPUT_PROPS} from './FieldInput';
 const getBoxFlex = text => Math.max(text.length, 2) + 3;
 
 /** A feet box and an inches box, because the decimal keypad has no ' or " key. */
-const LengthField = ({form, name, label, hint, placeholder, autoFocus}) => {
+const LengthField = ({form, name, label, hint}) => {
   const styles = useThemedStyles(createStyles);
   const {input, setInput, error} = useFormInput({form, name, label});
   const [isFocused, setIsFocused] = useState(false);
@@ -23,8 +23,6 @@ const LengthField = ({form, name, label, hint, placeholder, autoFocus}) => {
         label={`${label}, feet`}
         unit="ft"
         value={input.feet}
-        placeholder={input.inches === '' ? placeholder : undefined}
-        autoFocus={autoFocus}
         onChangeText={feet => setInput({...input, feet})}
         onFocusChange={setIsFocused}
         style={[styles.feetBox, {flex: getBoxFlex(input.feet)}]}

@@ -1,5 +1,5 @@
 import {Picker} from '@react-native-picker/picker';
-import useTheme from '~hooks/useTheme';
+import useTheme from '~hooks/ui/useTheme';
 import {fonts} from '~theme';
 
 /** The system's picker: a wheel on iOS and a dialog on Android. */

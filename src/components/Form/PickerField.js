@@ -1,12 +1,12 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {Platform, StyleSheet, View} from 'react-native';
 import {Icon, ThemedText, Touchable} from '~components/Common';
-import useFormInput from '~hooks/useFormInput';
-import useSheet from '~hooks/useSheet';
+import useFormInput from '~hooks/forms/useFormInput';
+import useSheet from '~hooks/ui/useSheet';
 import {spacing} from '~theme';
 import FieldFrame from './FieldFrame';
 import OptionPicker from './OptionPicker';
-import PickerSheet from './PickerSheet';
+import PickerWheelSheet from './PickerWheelSheet';
 
 /** A choice of one among `options`, each {value, label} with a string value. */
 const PickerField = ({form, name, label, options, onChange}) => {
@@ -20,7 +20,12 @@ const PickerField = ({form, name, label, options, onChange}) => {
   };
 
   const showWheel = () =>
-    showSheet(PickerSheet, {title: label, options, initialValue: input, onChange: selectValue});
+    showSheet(PickerWheelSheet, {
+      title: label,
+      options,
+      initialValue: input,
+      onChange: selectValue,
+    });
 
   const selection = (
     <>

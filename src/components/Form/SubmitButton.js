@@ -1,8 +1,8 @@
 import {get} from 'react-hook-form';
 import {Keyboard} from 'react-native';
 import {Button, ThemedText} from '~components/Common';
-import {formatList} from '~domain/numbers';
 import {isBlankInput} from '~domain/schemas/inputs';
+import {formatList} from '~domain/text';
 
 const describeInvalidFields = ({errors, inputs, labels}) => {
   const formatLabels = names => formatList(names.map(name => labels[name].toLowerCase()));

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import useFormInput from '~hooks/useFormInput';
+import useFormInput from '~hooks/forms/useFormInput';
 import FieldFrame from './FieldFrame';
 import FieldInput from './FieldInput';
 

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {Card, FadeInView, RowContent, Touchable} from '~components/Common';
-import useFormInput from '~hooks/useFormInput';
-import useThemedStyles from '~hooks/useThemedStyles';
+import useFormInput from '~hooks/forms/useFormInput';
+import useThemedStyles from '~hooks/ui/useThemedStyles';
 import {ANIMATION_DURATION_MS, radii, spacing} from '~theme';
 
 const THUMB_TRAVEL = 20;
@@ -43,7 +43,7 @@ const ToggleCard = ({form, name, icon, title, subtitle, children}) => {
 const createStyles = colors =>
   StyleSheet.create({
     card: {gap: 0, padding: 0},
-    switchRow: {paddingHorizontal: spacing.lg, paddingVertical: 14},
+    switchRow: {paddingHorizontal: spacing.lg, paddingVertical: spacing.panel},
     fields: {gap: spacing.md, paddingBottom: spacing.lg, paddingHorizontal: spacing.lg},
     track: {backgroundColor: colors.inputBorder, borderRadius: radii.round, padding: 2, width: 52},
     activeTrack: {backgroundColor: colors.primary},

@@ -1,4 +1,5 @@
 export {default as AddOnsField} from './AddOnsField';
+export {default as FieldInput} from './FieldInput';
 export {default as FormScreen} from './FormScreen';
 export {default as FormSheet} from './FormSheet';
 export {default as LengthField} from './LengthField';

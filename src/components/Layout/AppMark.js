@@ -1,7 +1,7 @@
 import Svg, {Path, Rect} from 'react-native-svg';
-import {lightColors} from '~theme';
+import {lightPalette} from '~theme';
 
-const {accent, primary} = lightColors;
+const {accent, primary} = lightPalette;
 
 const AppMark = () => (
   <Svg aria-hidden width={32} height={32} viewBox="0 0 48 48">

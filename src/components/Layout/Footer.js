@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import useThemedStyles from '~hooks/useThemedStyles';
+import useThemedStyles from '~hooks/ui/useThemedStyles';
 import {spacing} from '~theme';
 
 /** The bar that holds a screen's main action within thumb reach. */

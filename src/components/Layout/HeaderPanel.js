@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import useThemedStyles from '~hooks/useThemedStyles';
+import useThemedStyles from '~hooks/ui/useThemedStyles';
 import {radii, spacing} from '~theme';
 
 /** The lighter box of figures inside a header. */
@@ -15,7 +15,7 @@ const createStyles = colors =>
       backgroundColor: colors.headerPanel,
       borderRadius: radii.button,
       marginBottom: spacing.xs,
-      paddingHorizontal: 14,
+      paddingHorizontal: spacing.panel,
       paddingVertical: spacing.md,
     },
   });

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import {IconButton} from '~components/Common';
-import useMenu from '~hooks/useMenu';
+import useMenu from '~hooks/ui/useMenu';
 import HeaderBar from './HeaderBar';
 import HeaderFrame from './HeaderFrame';
 

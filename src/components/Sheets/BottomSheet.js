@@ -3,7 +3,7 @@ import {Modal, Pressable, ScrollView, StyleSheet} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import useThemedStyles from '~hooks/useThemedStyles';
+import useThemedStyles from '~hooks/ui/useThemedStyles';
 import {ANIMATION_DURATION_MS, radii, spacing} from '~theme';
 
 const BottomSheet = ({label, isOpen, onDismiss, children}) => {

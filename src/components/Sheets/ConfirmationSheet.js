@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {Button, ToneIcon} from '~components/Common';
-import useIsRecentlyChanged from '~hooks/useIsRecentlyChanged';
+import useIsRecentlyChanged from '~hooks/ui/useIsRecentlyChanged';
 import SheetHeading from './SheetHeading';
 
 const ConfirmationSheet = ({
@@ -22,13 +22,13 @@ const ConfirmationSheet = ({
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'destructive' : 'primary'}
-        disabled={isOpening}
+        isPressIgnored={isOpening}
         onPress={() => onClose(true)}
       />
       <Button
         label={cancelLabel}
         variant="outline"
-        disabled={isOpening}
+        isPressIgnored={isOpening}
         onPress={() => onClose(false)}
       />
     </>

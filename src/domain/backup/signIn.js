@@ -1,12 +1,13 @@
 import * as v from 'valibot';
 import {optionalEmailSchema} from '../schemas/values';
+import {removeInvisibleMarks} from '../text';
 
 export const CODE_LENGTH = 6;
 // The server sends at most one code to an address in this time.
 export const RESEND_INTERVAL_SECONDS = 30;
 
-// Keyboards add a space after a suggestion or a period, and Contacts copies invisible direction marks.
-const normalizeEmail = text => text.replace(/[\s\u200b-\u200f\u202a-\u202e]/g, '').toLowerCase();
+// Keyboards add a space after a suggestion or a period.
+const normalizeEmail = text => removeInvisibleMarks(text).replace(/\s/g, '').toLowerCase();
 
 export const emailFormSchema = v.object({
   email: v.pipe(

@@ -1,9 +1,15 @@
-import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {formatAge} from '../dates';
 import {formatCount, formatWholeDollars} from '../numbers';
-import {getSubscriptionStatus} from '../subscription/entitlement';
+import {countTrialDaysLeft, getSubscriptionStatus} from '../subscription/entitlement';
 
-export const STATUS_LABELS = {draft: 'Draft', active: 'Active', awarded: 'Awarded', lost: 'Lost'};
+export const BID_STATUS_LABELS = {
+  draft: 'Draft',
+  active: 'Active',
+  awarded: 'Awarded',
+  lost: 'Lost',
+};
+
+export const formatBidSubtitle = ({number, customer}) => `#${number} · ${customer.name}`;
 
 /** "Started today", "Sent 8 days ago" or "Decided yesterday" */
 export const describeBidAge = (bid, now) => {
@@ -23,7 +29,7 @@ export const getListSubtitle = ({countByStatus, activeTotalCents}, entitlement, 
   if (getSubscriptionStatus(entitlement, now) !== 'trial') {
     return 'No quotes waiting';
   }
-  const dayCount = differenceInCalendarDays(entitlement.expiresAt, now);
+  const dayCount = countTrialDaysLeft(entitlement, now);
   return dayCount < 1
     ? 'Your free trial ends today'
     : `${formatCount(dayCount, 'day')} left in your free trial`;

@@ -1,4 +1,4 @@
-import {createOverduePredicate} from './overdue';
+import {createOverduePredicate} from '../bids/overdue';
 
 // Bid numbers are issued in the order of creation, and never reused.
 export const sortNewestFirst = bids => [...bids].sort((left, right) => right.number - left.number);

@@ -2,8 +2,9 @@
 import {addDays} from 'date-fns/addDays';
 import {endOfDay} from 'date-fns/endOfDay';
 
-export const getFollowUpDueAt = (bid, followUpDays) =>
-  addDays(bid.lastFollowUpAt ?? bid.sentAt, followUpDays);
+export const getFollowUpStart = bid => bid.lastFollowUpAt ?? bid.sentAt;
+
+export const getFollowUpDueAt = (bid, followUpDays) => addDays(getFollowUpStart(bid), followUpDays);
 
 export const isOverdue = (bid, followUpDays, now) =>
   bid.status === 'active' && getFollowUpDueAt(bid, followUpDays) <= now;

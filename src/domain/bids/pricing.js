@@ -4,7 +4,7 @@ import {calculatePercentCents, roundHalfUp} from '../numbers';
 /** Returns {rates, quoteTerms, quoteValidDays, mixPsi}: live for a draft, fixed for other bids. */
 export const getBidSettings = (bid, settings) => bid.settingsSnapshot ?? settings;
 
-/** Stores today's settings and totals in the bid, so that nothing moves a quote once it is out. */
+/** Copies `settings` and the totals into the bid, so that later changes do not alter a sent bid. */
 export const snapshotSettings = (bid, {settings, now}) => {
   const {rates, quoteTerms, quoteValidDays, mixPsi} = settings;
   return {

@@ -24,7 +24,7 @@ export const measureMargins = dimensions => {
 
 const getMidpoint = ([start, end]) => (start + end) / 2;
 
-const hasRoom = ([start, end], textSize) => end - start >= textSize + 2 * TEXT_GAP_PX;
+const fitsText = ([start, end], textSize) => end - start >= textSize + 2 * TEXT_GAP_PX;
 
 /** Moves `center` until `size` lies within `range`, or to the middle of a range that is too short. */
 const clampCenter = (center, size, [start, end]) =>
@@ -54,14 +54,14 @@ const layOutHorizontal = (dimension, {width, height}, {frame, region, projectX})
   if (!dimension.span) {
     return {center, lines: []};
   }
-  if (hasRoom(span, width)) {
+  if (fitsText(span, width)) {
     return {center, lines: buildDimensionLine(dimension, span, y, width)};
   }
   const lines = buildDimensionLine(dimension, span, y);
-  if (hasRoom([region.left, span[0]], width)) {
+  if (fitsText([region.left, span[0]], width)) {
     return {center: [span[0] - TEXT_GAP_PX - width / 2, y], lines};
   }
-  if (hasRoom([span[1], region.right], width)) {
+  if (fitsText([span[1], region.right], width)) {
     return {center: [span[1] + TEXT_GAP_PX + width / 2, y], lines};
   }
   return {center, lines: []};
@@ -79,7 +79,7 @@ const layOutVertical = (dimension, {width, height}, {frame, projectY}) => {
   if (!dimension.span) {
     return {center: [x, y], lines: []};
   }
-  if (hasRoom(span, height)) {
+  if (fitsText(span, height)) {
     return {center: [x, y], lines: buildDimensionLine(dimension, span, x, height)};
   }
   return {

@@ -10,8 +10,8 @@ import {
   STEPS,
   WALL,
 } from '~test/estimate/sampleSections';
+import {sumBy} from '../collections';
 import {calculateSectionQuantities} from '../estimate';
-import {sumBy} from '../estimate/collections';
 import {measureDistance} from '../estimate/geometry';
 import {buildSectionDrawing, buildSectionThumbnail} from '.';
 import {estimateTextWidth} from './labels';

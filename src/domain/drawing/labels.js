@@ -1,5 +1,5 @@
 // Sizes text without a renderer, from upper bounds of the glyph widths of Poppins SemiBold.
-import {sumBy} from '../estimate/collections';
+import {sumBy} from '../collections';
 
 const FONT_SIZE_PX = 12;
 const LINE_HEIGHT_PX = 15;

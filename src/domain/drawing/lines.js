@@ -2,7 +2,7 @@
 // is drawn, so the work depends on the size of the box and not on the size of the section.
 import {buildHorizontalLine, measureDistance} from '../estimate/geometry';
 import {countBars} from '../estimate/rebar';
-import {convertInchesToFeet} from '../estimate/units';
+import {convertInchesToFeet} from '../numbers/units';
 import {measureBounds} from './projection';
 
 const MIN_GAP_PX = 3;

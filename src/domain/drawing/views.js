@@ -4,8 +4,8 @@ import {buildRectangle} from '../estimate/geometry';
 import {layOutSlabJoints} from '../estimate/kinds/flatwork';
 import {measureStepsProfile} from '../estimate/kinds/steps';
 import {SHAPES} from '../estimate/shapes';
-import {convertInchesToFeet} from '../estimate/units';
 import {formatArea, formatInches, formatLength, isLess} from '../numbers';
+import {convertInchesToFeet} from '../numbers/units';
 
 const MESH_GRID = {rowSpacingIn: 6, columnSpacingIn: 6};
 // The usual cover of bars in concrete that is poured against earth.
@@ -42,10 +42,9 @@ const buildPlan = section => {
     rebarGrid: createRebarGrid(section.rebar, section.rebar.spacingIn),
     meshGrid: section.hasMesh ? MESH_GRID : null,
     guides: shape.buildGuides?.(section) ?? [],
-    dimensions:
-      section.isMeasured === false
-        ? [{side: 'top', text: formatArea(shape.measureShape(section).areaSqft)}]
-        : shape.listDimensions(section),
+    dimensions: !section.isMeasured
+      ? [{side: 'top', text: formatArea(shape.measureShape(section).areaSqft)}]
+      : shape.listDimensions(section),
   };
 };
 

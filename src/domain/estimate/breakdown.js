@@ -5,6 +5,10 @@ import {
   formatHours,
   formatMoney,
   formatNumber,
+  formatQuantity,
+  formatSheets,
+  formatSticks,
+  formatTons,
   formatVolume,
 } from '../numbers';
 import {COST_CATEGORIES, getCategoryLines} from './costLines';
@@ -19,17 +23,13 @@ export const ADD_ONS = {
   sealer: {label: 'Sealer', unit: 'ft²'},
 };
 
-const formatSticks = count => formatCount(count, 'stick');
-const formatSheets = count => formatCount(count, 'sheet');
-const formatTons = tons => formatCount(tons, 'ton');
-
 const getQuantity = (lines, key) => lines.find(line => line.key === key)?.quantity ?? 0;
 
-/** Formats each [quantity, formatQuantity] pair whose quantity is above 0. */
+/** Formats each [quantity, formatAmount] pair whose quantity is above 0. */
 const joinQuantities = (...pairs) =>
   pairs
     .filter(([quantity]) => quantity > 0)
-    .map(([quantity, formatQuantity]) => formatQuantity(quantity))
+    .map(([quantity, formatAmount]) => formatAmount(quantity))
     .join(', ');
 
 // `describeQuantity` gives the text of a line up to its unit price.
@@ -88,7 +88,7 @@ const CATEGORIES = {
     label: 'Extras',
     summarizeLines: lines => formatCount(lines.length, 'item'),
     describeQuantity: ({name, quantity, unit}) =>
-      `${name} · ${formatNumber(quantity, 4)} ${unit}`.trim(),
+      `${name} · ${formatQuantity(quantity)} ${unit}`.trim(),
   },
 };
 

@@ -20,7 +20,7 @@ export const COST_CATEGORIES = [
 export const calculateLineCents = (quantity, unitPriceCents) =>
   roundHalfUp(quantity * unitPriceCents);
 
-const createLine = (category, key, quantity, unitPriceCents) => ({
+const createCostLine = (category, key, quantity, unitPriceCents) => ({
   category,
   key,
   quantity,
@@ -33,36 +33,41 @@ const countShortLoads = ({concreteOrderYd}, {shortLoadThresholdYd}) =>
 
 export const buildCostLines = ({quantities, laborHoursByTask, lineItems, rates}) =>
   [
-    createLine('concrete', 'readyMix', quantities.concreteOrderYd, rates.concretePerYdCents),
-    createLine(
+    createCostLine('concrete', 'readyMix', quantities.concreteOrderYd, rates.concretePerYdCents),
+    createCostLine(
       'concrete',
       'shortLoad',
       countShortLoads(quantities, rates),
       rates.shortLoadFeeCents,
     ),
-    createLine('concrete', 'fiber', quantities.fiberYd, rates.fiberPerYdCents),
+    createCostLine('concrete', 'fiber', quantities.fiberYd, rates.fiberPerYdCents),
     ...DESCENDING_BAR_SIZES.map(size =>
-      createLine(
+      createCostLine(
         'rebar',
         size,
         quantities.stickCountByBarSize[size],
         rates.rebarPerStickCents[size],
       ),
     ),
-    createLine('rebar', 'mesh', quantities.meshSheetCount, rates.meshPerSheetCents),
-    createLine('forms', 'edgeForms', quantities.formsFt, rates.formsPerFtCents),
-    createLine('forms', 'faceForms', quantities.faceFormsSqft, rates.faceFormsPerSqftCents),
+    createCostLine('rebar', 'mesh', quantities.meshSheetCount, rates.meshPerSheetCents),
+    createCostLine('forms', 'edgeForms', quantities.formsFt, rates.formsPerFtCents),
+    createCostLine('forms', 'faceForms', quantities.faceFormsSqft, rates.faceFormsPerSqftCents),
     ...TASK_KEYS.map(task =>
-      createLine('labor', task, laborHoursByTask[task], rates.laborPerHourCents),
+      createCostLine('labor', task, laborHoursByTask[task], rates.laborPerHourCents),
     ),
-    createLine('tearOut', 'haulAndDump', quantities.tearOutSqft, rates.tearOutPerSqftCents),
-    createLine('sitePrep', 'base', quantities.baseTons, rates.basePerTonCents),
-    createLine('sitePrep', 'soilHaul', quantities.soilYd, rates.soilHaulPerYdCents),
+    createCostLine('tearOut', 'haulAndDump', quantities.tearOutSqft, rates.tearOutPerSqftCents),
+    createCostLine('sitePrep', 'base', quantities.baseTons, rates.basePerTonCents),
+    createCostLine('sitePrep', 'soilHaul', quantities.soilYd, rates.soilHaulPerYdCents),
     ...ADD_ON_KINDS.map(kind =>
-      createLine('addOns', kind, quantities.areaSqftByAddOn[kind], rates.addOnPerSqftCents[kind]),
+      createCostLine(
+        'addOns',
+        kind,
+        quantities.areaSqftByAddOn[kind],
+        rates.addOnPerSqftCents[kind],
+      ),
     ),
     ...lineItems.map(({name, unit, quantity, unitCostCents}) => ({
-      ...createLine('lineItems', 'lineItem', quantity, unitCostCents),
+      ...createCostLine('lineItems', 'lineItem', quantity, unitCostCents),
       name,
       unit,
     })),

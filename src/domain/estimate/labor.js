@@ -1,5 +1,5 @@
+import {mapKeysToObject} from '../collections';
 import {TASK_KEYS} from '../schemas/rates';
-import {mapKeysToObject} from './collections';
 
 /** A task's production rate is in `unit` per crew hour. */
 export const TASKS = {

@@ -1,6 +1,6 @@
+import {mapKeysToObject, sumBy} from '../collections';
 import {roundUp} from '../numbers';
 import {ADD_ON_KINDS, BAR_SIZES} from '../schemas/values';
-import {mapKeysToObject, sumBy} from './collections';
 import {measureFlatwork} from './kinds/flatwork';
 import {measureFooting} from './kinds/footing';
 import {measureSteps} from './kinds/steps';

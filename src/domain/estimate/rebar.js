@@ -1,6 +1,6 @@
 import {roundDown} from '../numbers';
+import {INCHES_PER_FOOT} from '../numbers/units';
 import {BAR_SIZES} from '../schemas/values';
-import {INCHES_PER_FOOT} from './units';
 
 export const DESCENDING_BAR_SIZES = [...BAR_SIZES].reverse();
 

@@ -1,4 +1,4 @@
-import {sumValues} from './collections';
+import {sumValues} from '../collections';
 import {calculateTotals} from './totals';
 
 const calculateWeightCents = (section, bid, rates) =>

@@ -1,5 +1,5 @@
+import {mapKeysToObject, sumBy, sumValues} from '../collections';
 import {calculatePercentCents} from '../numbers';
-import {mapKeysToObject, sumBy, sumValues} from './collections';
 import {buildCostLines, COST_CATEGORIES, getCategoryLines} from './costLines';
 import {calculateLaborHoursByTask} from './labor';
 import {calculateBidQuantities} from './quantities';

@@ -1,6 +1,6 @@
-import {CUBIC_FEET_PER_YARD} from '../estimate/units';
 import {formatCount, formatNumber, formatVolume, isAtMost, roundUp} from '../numbers';
-import {createLine} from './line';
+import {CUBIC_FEET_PER_YARD} from '../numbers/units';
+import {createMaterialLine} from './line';
 
 const TRUCK_CAPACITY_YD = 10;
 const MAX_BAGGED_YD = 1;
@@ -11,7 +11,7 @@ const BAGS = [
 
 const listBagLines = concreteYd =>
   BAGS.map(({weightLb, yieldCubicFt}) =>
-    createLine({
+    createMaterialLine({
       name: `Or ${weightLb} lb bags`,
       detail: 'In place of ready-mix',
       amount: roundUp((concreteYd * CUBIC_FEET_PER_YARD) / yieldCubicFt),
@@ -22,13 +22,13 @@ const listBagLines = concreteYd =>
 export const listConcreteLines = ({concreteYd, concreteOrderYd, coloredYd}, mixPsi) => {
   const truckCount = roundUp(concreteOrderYd / TRUCK_CAPACITY_YD);
   return [
-    createLine({
+    createMaterialLine({
       name: `Ready-mix, ${formatNumber(mixPsi)} psi`,
       detail: `${formatVolume(concreteYd)} with waste · ${formatCount(truckCount, 'truck')}`,
       amount: concreteOrderYd,
       formatAmount: formatVolume,
     }),
-    createLine({
+    createMaterialLine({
       name: 'Of that, colored',
       detail: 'Included above',
       amount: coloredYd,

@@ -1,8 +1,8 @@
+import {sumBy} from '../collections';
 import {calculateSectionQuantities} from '../estimate';
-import {sumBy} from '../estimate/collections';
 import {SHAPES} from '../estimate/shapes';
 import {formatArea, formatNumber, isAtMost, roundUp} from '../numbers';
-import {createLine} from './line';
+import {createMaterialLine} from './line';
 
 const NOMINAL_WIDTHS_IN = [4, 6, 8, 10, 12];
 const MAX_WIDTH_IN = NOMINAL_WIDTHS_IN.at(-1);
@@ -44,7 +44,7 @@ export const listFormLines = ({faceFormsSqft}, sections) => {
     .map(measureEdge);
   const isEstimated = sections.some(({isMeasured}) => isMeasured === false);
   const createBoardLine = (type, widthIn) =>
-    createLine({
+    createMaterialLine({
       name: type.formatName(widthIn),
       detail: isEstimated && type === LUMBER ? 'Estimate: a slab is not measured yet' : '',
       amount: roundUp(sumBoardFt(edges, type, widthIn)),
@@ -52,11 +52,15 @@ export const listFormLines = ({faceFormsSqft}, sections) => {
     });
   return [
     ...FORM_TYPES.flatMap(type => NOMINAL_WIDTHS_IN.map(widthIn => createBoardLine(type, widthIn))),
-    createLine({
+    createMaterialLine({
       name: 'Stakes',
       amount: sumBy(FORM_TYPES, type => countStakes(edges, type)),
       formatAmount: formatNumber,
     }),
-    createLine({name: 'Face forms', amount: roundUp(faceFormsSqft), formatAmount: formatArea}),
+    createMaterialLine({
+      name: 'Face forms',
+      amount: roundUp(faceFormsSqft),
+      formatAmount: formatArea,
+    }),
   ];
 };

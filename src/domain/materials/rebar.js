@@ -1,24 +1,24 @@
 import {STICK_LENGTH_FT} from '../estimate/quantities';
 import {DESCENDING_BAR_SIZES} from '../estimate/rebar';
-import {formatCount, formatNumber} from '../numbers';
-import {createLine} from './line';
+import {formatNumber, formatSheets, formatSticks} from '../numbers';
+import {createMaterialLine} from './line';
 
 const WEIGHT_LB_PER_FT = {'#3': 0.376, '#4': 0.668, '#5': 1.043};
 
 const createStickLine = (barSize, stickCount) =>
-  createLine({
+  createMaterialLine({
     name: `${barSize} × ${STICK_LENGTH_FT} ft`,
     detail: `${formatNumber(stickCount * STICK_LENGTH_FT * WEIGHT_LB_PER_FT[barSize], 0)} lb`,
     amount: stickCount,
-    formatAmount: count => formatCount(count, 'stick'),
+    formatAmount: formatSticks,
   });
 
 export const listRebarLines = ({stickCountByBarSize, meshSheetCount}) => [
   ...DESCENDING_BAR_SIZES.map(barSize => createStickLine(barSize, stickCountByBarSize[barSize])),
-  createLine({
+  createMaterialLine({
     name: 'Wire mesh',
     detail: '5 × 10 ft, with a 6 in lap',
     amount: meshSheetCount,
-    formatAmount: count => formatCount(count, 'sheet'),
+    formatAmount: formatSheets,
   }),
 ];

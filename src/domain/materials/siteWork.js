@@ -1,15 +1,13 @@
 import {TEAR_OUT_RATE_THICKNESS_IN} from '../estimate/kinds/flatwork';
-import {calculateVolumeYd} from '../estimate/units';
-import {formatCount, formatVolume, roundUp} from '../numbers';
-import {createLine} from './line';
+import {formatTons, formatVolume, roundUp} from '../numbers';
+import {calculateVolumeYd} from '../numbers/units';
+import {createMaterialLine} from './line';
 
 const BASE_ORDER_STEP_TONS = 0.5;
 const BROKEN_CONCRETE_TONS_PER_YD = 2;
 
-const formatTons = tons => formatCount(tons, 'ton');
-
 export const listBaseLines = ({baseYd, baseTons}) => [
-  createLine({
+  createMaterialLine({
     name: 'Crushed stone',
     detail: `${formatVolume(baseYd)} compacted`,
     amount: roundUp(baseTons, BASE_ORDER_STEP_TONS),
@@ -20,13 +18,13 @@ export const listBaseLines = ({baseYd, baseTons}) => [
 export const listHaulLines = ({tearOutSqft, soilYd}) => {
   const tearOutYd = calculateVolumeYd(tearOutSqft, TEAR_OUT_RATE_THICKNESS_IN);
   return [
-    createLine({
+    createMaterialLine({
       name: 'Broken concrete',
       detail: `${formatVolume(tearOutYd)} in place`,
       amount: tearOutYd * BROKEN_CONCRETE_TONS_PER_YD,
       formatAmount: formatTons,
     }),
-    createLine({
+    createMaterialLine({
       name: 'Soil',
       detail: 'Measured in place',
       amount: soilYd,

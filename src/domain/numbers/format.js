@@ -1,9 +1,10 @@
 import {roundHalfUp} from './rounding';
+import {INCHES_PER_FOOT} from './units';
 
 const groupThousands = digits => digits.replace(/\B(?=(\d{3})+$)/g, ',');
 
 /** Formats a non-negative value with exactly `decimalCount` decimals: 1,234.50. */
-export const formatFixed = (value, decimalCount) => {
+const formatFixed = (value, decimalCount) => {
   const [integer, decimals] = roundHalfUp(value, decimalCount).toFixed(decimalCount).split('.');
   return decimals ? `${groupThousands(integer)}.${decimals}` : groupThousands(integer);
 };
@@ -29,9 +30,9 @@ export const formatHours = hours => formatFixed(hours, 1);
 export const formatInches = lengthIn => `${formatNumber(lengthIn, 3)} in`;
 
 export const splitLength = (lengthFt, inchDecimalCount) => {
-  const totalIn = roundHalfUp(lengthFt * 12, inchDecimalCount);
-  const feet = Math.floor(totalIn / 12);
-  return {feet, inches: roundHalfUp(totalIn - feet * 12, inchDecimalCount)};
+  const totalIn = roundHalfUp(lengthFt * INCHES_PER_FOOT, inchDecimalCount);
+  const feet = Math.floor(totalIn / INCHES_PER_FOOT);
+  return {feet, inches: roundHalfUp(totalIn - feet * INCHES_PER_FOOT, inchDecimalCount)};
 };
 
 /** Formats feet as feet and inches: 40' 6", 20' or 8". */
@@ -49,6 +50,10 @@ export const formatCount = (count, singular, plural = `${singular}s`) => {
   return `${countText} ${countText === '1' ? singular : plural}`;
 };
 
-/** Joins words as a sentence does: "stamped, colored and sealed". */
-export const formatList = words =>
-  words.length < 2 ? words.join('') : `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`;
+export const formatSticks = count => formatCount(count, 'stick');
+
+export const formatSheets = count => formatCount(count, 'sheet');
+
+export const formatTons = tons => formatCount(tons, 'ton');
+
+export const formatQuantity = quantity => formatNumber(quantity, 4);

@@ -3,7 +3,6 @@ import {
   formatCount,
   formatHours,
   formatLength,
-  formatList,
   formatMoney,
   formatVolume,
 } from './format';
@@ -48,8 +47,4 @@ test.each([
   [77, '77 sticks'],
 ])('formats a count of %d as %s', (count, expectedText) => {
   expect(formatCount(count, 'stick')).toBe(expectedText);
-});
-
-test('joins a list with commas and a final "and"', () => {
-  expect(formatList(['stamped', 'colored', 'sealed'])).toBe('stamped, colored and sealed');
 });

@@ -5,6 +5,8 @@ import {roundHalfUp} from './rounding';
 // Enough for any fraction of an inch on a tape, and few enough to hide floating-point noise.
 const INPUT_DECIMAL_COUNT = 6;
 
+export const INPUT_PRECISION = 10 ** -INPUT_DECIMAL_COUNT;
+
 export const formatNumberInput = value =>
   value === null ? '' : String(roundHalfUp(value, INPUT_DECIMAL_COUNT));
 

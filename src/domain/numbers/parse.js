@@ -1,6 +1,8 @@
 // Each parser takes text that is not blank and returns {value}, or {error} with a message for the
 // user. Text that could mean two numbers is an error.
+import {removeInvisibleMarks} from '../text';
 import {isEqual, roundHalfUp} from './rounding';
+import {INCHES_PER_FOOT} from './units';
 
 const NOT_A_NUMBER = 'Enter one number, like 12 or 12.5';
 
@@ -13,10 +15,9 @@ const AREA_SUFFIX = / ?(?:(?:sq\.?|square) ?(?:ft\.?|feet|foot)|ft[²2]|sf)$/;
 
 /** Reduces the typography of phone keyboards and pasted text to ASCII. */
 const normalizeText = text =>
-  text
+  removeInvisibleMarks(text)
     .replace(/[¼-¾⅐-⅞]/g, fraction => ` ${fraction.normalize('NFKD')}`)
     .replace(/[！-～]/g, fullWidth => fullWidth.normalize('NFKC'))
-    .replace(/[\u200b-\u200f\u202a-\u202e]/g, '')
     .replace(/⁄/g, '/')
     .replace(/[‘’′´`]/g, "'")
     .replace(/[“”″]|''/g, '"')
@@ -94,7 +95,7 @@ export const parseInches = text => {
 
 const addInches = (feet, inchesText) => {
   const inches = parseInches(inchesText);
-  return inches.error ? inches : {value: (feet * 12 + inches.value) / 12};
+  return inches.error ? inches : {value: (feet * INCHES_PER_FOOT + inches.value) / INCHES_PER_FOOT};
 };
 
 /** Splits 12'-6" into its two numbers. `inchesText` is undefined when the text has no inches. */

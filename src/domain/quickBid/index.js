@@ -1,8 +1,3 @@
 export {buildQuickBidDraft, calculateOrder} from './draft';
-export {
-  createQuickRateFormSchema,
-  getQuickBidInputs,
-  getQuickRateInputs,
-  quickBidFormSchema,
-} from './forms';
+export {getQuickBidInputs, quickBidFormSchema} from './form';
 export {priceQuickBid} from './price';

@@ -1,5 +1,5 @@
 import {applySend, calculateDepositCents, getQuoteExpiresAt} from '../bids';
-import {formatLongDate} from '../dates';
+import {formatFullDate} from '../dates';
 import {splitPrice} from '../estimate';
 import {formatMoney, formatNumber, formatPercent} from '../numbers';
 import {describeSectionScope, getSectionTitle} from '../sections';
@@ -83,8 +83,8 @@ export const buildQuote = (bid, {profile, settings, now}) => {
 
   return {
     title: `Quote #${sentBid.number}`,
-    date: formatLongDate(sentBid.sentAt),
-    validity: `Valid through ${formatLongDate(expiresAt)}`,
+    date: formatFullDate(sentBid.sentAt),
+    validity: `Valid through ${formatFullDate(expiresAt)}`,
     isRedated: bid.sentAt !== null && bid.sentAt !== sentBid.sentAt,
     isExpired: expiresAt < now,
     company: describeCompany(profile),

@@ -6,7 +6,7 @@ import {
   buildSettings,
   TEST_NOW,
 } from '~test/builders';
-import {lightColors} from '~theme';
+import {lightPalette} from '~theme';
 import {buildQuote} from './content';
 import {renderQuoteHtml} from './html';
 
@@ -30,7 +30,7 @@ const renderWithText = text => {
     settings: buildSettings({quoteTerms: text}),
     now: TEST_NOW,
   });
-  return renderQuoteHtml(quote, lightColors);
+  return renderQuoteHtml(quote, lightPalette);
 };
 
 test('escapes each of the 14 texts that a user supplies', () => {

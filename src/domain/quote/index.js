@@ -1,4 +1,5 @@
 export {buildQuote} from './content';
 export {renderQuoteHtml} from './html';
-export {readAspectRatio} from './imageSize';
+export {readAspectRatio} from './aspectRatio';
 export {buildQuoteMessage} from './message';
+export {PAGE_MARGIN_IN} from './stylesheet';

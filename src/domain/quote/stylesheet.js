@@ -1,5 +1,7 @@
 import {POPPINS_BY_WEIGHT} from './fonts';
 
+export const PAGE_MARGIN_IN = 0.6;
+
 // With `swap`, a page that prints before the font is decoded has fallback text instead of none.
 const FONT_FACES = Object.entries(POPPINS_BY_WEIGHT)
   .map(
@@ -17,7 +19,7 @@ const FONT_FACES = Object.entries(POPPINS_BY_WEIGHT)
 export const buildStylesheet = colors => `
   ${FONT_FACES}
 
-  @page {size: letter; margin: 0.6in}
+  @page {size: letter; margin: ${PAGE_MARGIN_IN}in}
   @page {
     @bottom-right {
       color: ${colors.textSecondary};

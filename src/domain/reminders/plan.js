@@ -1,4 +1,4 @@
-import {createOverduePredicate, getFollowUpStart} from '../bidList';
+import {createOverduePredicate, getFollowUpStart} from '../bids';
 import {buildReminder, isSameReminder} from './reminder';
 
 // Android's limit on pending notifications. iOS allows 64.

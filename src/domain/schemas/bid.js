@@ -4,6 +4,7 @@ import {sectionSchema} from './section';
 import {bidNumberSchema, settingsSchema} from './settings';
 import {totalsSchema} from './totals';
 import {
+  centsSchema,
   idSchema,
   jobPriceCentsSchema,
   longTextSchema,
@@ -32,12 +33,15 @@ const settingsSnapshotSchema = v.object({
 const sendStateSchema = v.object({
   status: v.picklist(['draft', 'active', 'awarded', 'lost']),
   sentAt: v.nullable(timestampSchema),
-  sentTotalCents: v.nullable(v.pipe(v.number(), v.integer())),
+  sentTotalCents: v.nullable(centsSchema),
   lastFollowUpAt: v.nullable(timestampSchema),
 });
 
 const hasFieldsOfStatus = ({status, settingsSnapshot, totals, sentAt}) =>
   [settingsSnapshot, totals, sentAt].every(value => (value === null) === (status === 'draft'));
+
+const hasDecisionOfStatus = ({status, decidedAt}) =>
+  (decidedAt !== null) === ['awarded', 'lost'].includes(status);
 
 export const bidSchema = v.pipe(
   v.object({
@@ -65,4 +69,5 @@ export const bidSchema = v.pipe(
     hasFieldsOfStatus,
     'Expected settingsSnapshot, totals and sentAt to be null only in a draft',
   ),
+  v.check(hasDecisionOfStatus, 'Expected decidedAt only in an awarded or lost bid'),
 );

@@ -15,7 +15,7 @@ import {
 
 export const bidNumberSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(1));
 
-export const quickRateSchema = v.object({
+const quickRateSchema = v.object({
   id: idSchema,
   jobType: nameSchema,
   pricePerSqftCents: unitPriceCentsSchema,

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 import {COST_CATEGORIES} from '../estimate';
-
-const centsSchema = v.pipe(v.number(), v.integer());
+import {centsSchema} from './values';
 
 const QUANTITY_KEYS = [
   'areaSqft',

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import {formatNumber, formatWholeDollars} from '../numbers';
 
 export const MAX_NAME_LENGTH = 200;
-export const MAX_NOTE_LENGTH = 5000;
+const MAX_NOTE_LENGTH = 5000;
 
 const createBoundedSchema = (min, max, message) =>
   v.pipe(v.number(), v.minValue(min, message), v.maxValue(max, message));
@@ -36,6 +36,7 @@ const createTextSchema = maxLength =>
 
 export const idSchema = v.pipe(v.string(), v.nonEmpty());
 export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
+export const centsSchema = v.pipe(v.number(), v.integer());
 export const percentSchema = createBoundedSchema(0, 100, 'Enter 0 to 100%');
 export const dimensionFtSchema = createPositiveSchema(10_000, 'ft');
 export const areaSqftSchema = createPositiveSchema(100_000_000, 'ft²');

@@ -1,14 +1,8 @@
 // A section as the customer reads it on the quote. It never mentions waste, hours or costs.
 import {calculateSectionQuantities} from '../estimate';
 import {SHAPES} from '../estimate/shapes';
-import {
-  formatArea,
-  formatCount,
-  formatInches,
-  formatLength,
-  formatList,
-  roundHalfUp,
-} from '../numbers';
+import {formatArea, formatCount, formatInches, formatLength, roundHalfUp} from '../numbers';
+import {capitalizeText, formatList} from '../text';
 
 // A quote shows whole square feet from this area up.
 const MIN_ROUNDED_AREA_SQFT = 10;
@@ -24,7 +18,7 @@ const formatScopeArea = section => {
 const joinSentences = phrases =>
   phrases
     .filter(Boolean)
-    .map(phrase => `${phrase[0].toUpperCase()}${phrase.slice(1)}.`)
+    .map(phrase => `${capitalizeText(phrase)}.`)
     .join(' ');
 
 const describeFinishes = addOns => {
@@ -72,7 +66,7 @@ const listFlatworkDetails = section => [
 const describeFlatwork = section => {
   const thickness = `${formatInches(section.thicknessIn)} thick`;
   const details = listFlatworkDetails(section);
-  if (section.isMeasured === false) {
+  if (!section.isMeasured) {
     return {dimensions: formatScopeArea(section), details: joinSentences([thickness, ...details])};
   }
   const size = SHAPES[section.shape].describeSize(section);

@@ -31,6 +31,3 @@ export const getTemplateOptions = section => {
   const options = v.parse(templateOptionsSchema, section);
   return options.tearOut ? {...options, tearOut: {...options.tearOut, areaSqft: null}} : options;
 };
-
-export const findTemplateByName = (templates, name) =>
-  templates.find(template => template.name.toLowerCase() === name.toLowerCase());

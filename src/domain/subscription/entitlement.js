@@ -23,6 +23,8 @@ export const getSubscriptionStatus = (entitlement, now) => {
   return entitlement.inTrial ? 'trialEnded' : 'expired';
 };
 
+export const countTrialDaysLeft = ({expiresAt}, now) => differenceInCalendarDays(expiresAt, now);
+
 const STATUS_SUMMARIES = {
   none: 'No subscription',
   paid: 'Subscribed',
@@ -35,7 +37,7 @@ export const summarizeSubscription = (entitlement, now) => {
   if (status !== 'trial') {
     return STATUS_SUMMARIES[status];
   }
-  const dayCount = differenceInCalendarDays(entitlement.expiresAt, now);
+  const dayCount = countTrialDaysLeft(entitlement, now);
   return dayCount < 1
     ? 'Free trial, ends today'
     : `Free trial, ${formatCount(dayCount, 'day')} left`;

@@ -4,7 +4,7 @@ const PERIODS_PER_YEAR = {month: 12, year: 1};
 
 const calculateYearlyCents = plan => plan.priceCents * (PERIODS_PER_YEAR[plan.period] ?? 0);
 
-/** The saving over a year against the dearest of `plans`, rounded down so as not to overstate it. */
+/** The saving over a year against the most expensive of `plans`, rounded down. */
 export const calculateSavingPct = (plan, plans) => {
   if (plan.period === null) {
     return 0;

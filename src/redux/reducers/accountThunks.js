@@ -16,7 +16,7 @@ const ignoreError = () => {};
  */
 export const clearStaleToken =
   () =>
-  async (_dispatch, getState, {credentials}) => {
+  async (dispatch, getState, {credentials}) => {
     if (selectSessionStatus(getState()) !== 'signedIn') {
       // No screen sends the token without a session, and the next launch tries again.
       await credentials.clearToken().catch(ignoreError);
@@ -26,7 +26,7 @@ export const clearStaleToken =
 /** Runs `request(api)`. A refused token expires the session and changes no other data. */
 export const callApi =
   request =>
-  async (dispatch, _getState, {api, network}) => {
+  async (dispatch, getState, {api, network}) => {
     if (!(await network.isOnline())) {
       throw createServiceError('offline', 'The device has no network connection');
     }
@@ -59,7 +59,7 @@ export const requestSignInCode = email => async dispatch => {
 
 export const signIn =
   (email, code) =>
-  async (dispatch, _getState, {credentials}) => {
+  async (dispatch, getState, {credentials}) => {
     const {token} = await dispatch(callApi(api => api.verifyCode({email, code})));
     await credentials.setToken(token);
     dispatch(startSession(email));
@@ -67,7 +67,7 @@ export const signIn =
 
 export const signOut =
   () =>
-  async (dispatch, _getState, {api, credentials}) => {
+  async (dispatch, getState, {api, credentials}) => {
     const token = await credentials.getToken().catch(ignoreError);
     dispatch(endSession());
     await dispatch(clearStaleToken());

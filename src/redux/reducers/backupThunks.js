@@ -33,8 +33,8 @@ export const fetchBackups = () => async (dispatch, getState) => {
   const backups = await dispatch(callApi(api => api.listBackups()));
 
   // Another phone can prune this phone's last backup, or delete the whole account.
-  const isLastBackupGone = lastBackup && !backups.some(({id}) => id === lastBackup.id);
-  if (isLastBackupGone && selectLastBackup(getState()) === lastBackup) {
+  const isLastBackupDeleted = lastBackup && !backups.some(({id}) => id === lastBackup.id);
+  if (isLastBackupDeleted && selectLastBackup(getState()) === lastBackup) {
     dispatch(setLastBackup(null));
   }
   return backups;
@@ -42,7 +42,7 @@ export const fetchBackups = () => async (dispatch, getState) => {
 
 const uploadData =
   data =>
-  (dispatch, _getState, {appInfo}) => {
+  (dispatch, getState, {appInfo}) => {
     const {logoLocalUri} = data.profile;
     const logoShare = logoLocalUri ? LOGO_PROGRESS_SHARE : 0;
     const createProgressListener = (start, end) => fraction =>

@@ -16,7 +16,7 @@ const backupTransferSlice = createSlice({
   name: 'backupTransfer',
   initialState,
   reducers: {
-    startTransfer: (_state, {payload}) => ({...initialState, ...payload}),
+    startTransfer: (state, {payload}) => ({...initialState, ...payload}),
     updateTransfer: (state, {payload}) => ({...state, ...payload}),
     failTransfer: (state, {payload: error}) => ({...state, step: null, error}),
     clearTransfer: () => initialState,

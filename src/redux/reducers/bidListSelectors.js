@@ -7,8 +7,7 @@ import {
   summarizeBids,
 } from '~domain/bidList';
 import {selectBids} from './bidsSlice';
-
-export const selectFollowUpDays = state => state.settings.followUpDays;
+import {selectFollowUpDays} from './settingsSlice';
 
 export const selectBidSummary = createSelector([selectBids], summarizeBids);
 

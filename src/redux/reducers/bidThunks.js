@@ -8,14 +8,14 @@ import {
   createDraft,
   snapshotSettings,
 } from '~domain/bids';
-import {bidAdded, bidUpdated, selectBid} from './bidsSlice';
+import {addBid, replaceBid, selectBid} from './bidsSlice';
 import {selectSettings} from './settingsSlice';
 
 /** Returns the id of the new draft. */
 export const createBid = fields => (dispatch, getState) => {
   const settings = selectSettings(getState());
   const bid = createDraft(fields, {id: createId(), settings, now: new Date()});
-  dispatch(bidAdded(bid));
+  dispatch(addBid(bid));
   return bid.id;
 };
 
@@ -32,7 +32,7 @@ const transformBid = (bidId, transform) => (dispatch, getState) => {
   const now = new Date();
   const changedBid = transform(bid, {settings: selectSettings(getState()), now});
   if (changedBid !== bid) {
-    dispatch(bidUpdated({...changedBid, updatedAt: now.toISOString()}));
+    dispatch(replaceBid({...changedBid, updatedAt: now.toISOString()}));
   }
 };
 

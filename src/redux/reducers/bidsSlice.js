@@ -7,13 +7,13 @@ const bidsSlice = createSlice({
   name: 'bids',
   initialState: bidsAdapter.getInitialState(),
   reducers: {
-    bidAdded: bidsAdapter.addOne,
-    bidUpdated: bidsAdapter.setOne,
+    addBid: bidsAdapter.addOne,
+    replaceBid: bidsAdapter.setOne,
     deleteBid: bidsAdapter.removeOne,
   },
 });
 
-export const {bidAdded, bidUpdated, deleteBid} = bidsSlice.actions;
+export const {addBid, replaceBid, deleteBid} = bidsSlice.actions;
 
 export const {selectAll: selectBids, selectById: selectBid} = bidsAdapter.getSelectors(
   state => state.bids,

@@ -1,4 +1,4 @@
-import {bidUpdated, selectBid} from './bidsSlice';
+import {replaceBid, selectBid} from './bidsSlice';
 import {markBidSent} from './bidThunks';
 import {flushStorage} from './storageThunks';
 
@@ -16,7 +16,7 @@ export const sendBid =
     const revertSend = () => {
       // A bid that was edited or deleted in the meantime keeps that newer change.
       if (selectBid(getState(), bidId) === sentBid) {
-        dispatch(bidUpdated(previousBid));
+        dispatch(replaceBid(previousBid));
       }
     };
 

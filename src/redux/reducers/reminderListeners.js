@@ -1,10 +1,9 @@
 import {addListener, isAnyOf} from '@reduxjs/toolkit';
 import {buildReminder, isSameReminder} from '~domain/reminders';
-import {selectFollowUpDays} from './bidListSelectors';
-import {bidUpdated, deleteBid, selectBid, selectBids} from './bidsSlice';
+import {replaceBid, deleteBid, selectBid, selectBids} from './bidsSlice';
 import {reconcileReminders, requestReminderPermission} from './reminderThunks';
-import {updateSettings} from './settingsSlice';
-import {dataReplaced} from './storageSlice';
+import {selectFollowUpDays, updateSettings} from './settingsSlice';
+import {replaceData} from './storageSlice';
 
 // Compares only the bid that changed, so that most edits cost nothing over the other bids.
 const handleBidChange = (action, {dispatch, getState, getOriginalState}) => {
@@ -18,8 +17,8 @@ const handleBidChange = (action, {dispatch, getState, getOriginalState}) => {
   dispatch(reconcileReminders());
 
   // A send asks for itself, so that the system's dialog does not collide with the composer.
-  const isActivatedByHand = previousBid?.status === 'draft' && bid.stateBeforeSend === null;
-  if (isActivatedByHand) {
+  const isManuallyActivated = previousBid?.status === 'draft' && bid.stateBeforeSend === null;
+  if (isManuallyActivated) {
     dispatch(requestReminderPermission());
   }
 };
@@ -39,9 +38,9 @@ const handleRestore = (action, {dispatch, getState}) => {
 };
 
 const LISTENERS = [
-  {matcher: isAnyOf(bidUpdated, deleteBid), effect: handleBidChange},
+  {matcher: isAnyOf(replaceBid, deleteBid), effect: handleBidChange},
   {actionCreator: updateSettings, effect: handleSettingsChange},
-  {actionCreator: dataReplaced, effect: handleRestore},
+  {actionCreator: replaceData, effect: handleRestore},
 ];
 
 /** Reconciles after each action that affects a reminder. Returns a function to unsubscribe. */

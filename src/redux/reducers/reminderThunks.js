@@ -1,8 +1,9 @@
 import {planReminders} from '~domain/reminders';
-import {selectFollowUpDays} from './bidListSelectors';
+import {createSerialQueue} from '~utils/createSerialQueue';
 import {selectBids} from './bidsSlice';
 import {snoozeBid} from './bidThunks';
-import {permissionReceived} from './remindersSlice';
+import {setPermission} from './remindersSlice';
+import {selectFollowUpDays} from './settingsSlice';
 import {flushStorage, loadStoredData} from './storageThunks';
 
 // A call that fails stops no other call, and the next run repeats it.
@@ -18,7 +19,7 @@ const updateNotifications = async (notifications, getState) => {
   await Promise.allSettled(remindersToSchedule.map(reminder => notifications.schedule(reminder)));
 };
 
-let latestRun = Promise.resolve();
+const enqueue = createSerialQueue();
 
 /**
  * Makes the phone's notifications match the bids, which must be loaded. Runs are queued, because
@@ -26,11 +27,8 @@ let latestRun = Promise.resolve();
  */
 export const reconcileReminders =
   () =>
-  (dispatch, getState, {notifications}) => {
-    const startRun = () => updateNotifications(notifications, getState);
-    latestRun = latestRun.then(startRun, startRun);
-    return latestRun;
-  };
+  (dispatch, getState, {notifications}) =>
+    enqueue(() => updateNotifications(notifications, getState));
 
 /** Needs no mounted component. The phone may end the process as soon as this resolves. */
 export const snoozeInBackground = bidId => async dispatch => {
@@ -47,7 +45,7 @@ export const refreshReminderPermission =
   () =>
   async (dispatch, getState, {notifications}) => {
     const permission = await notifications.getPermission().catch(() => null);
-    dispatch(permissionReceived(permission));
+    dispatch(setPermission(permission));
     return permission;
   };
 
@@ -59,7 +57,7 @@ export const requestReminderPermission =
       return;
     }
     const permission = await notifications.requestPermission().catch(() => null);
-    dispatch(permissionReceived(permission));
+    dispatch(setPermission(permission));
     if (permission === 'granted') {
       await dispatch(reconcileReminders());
     }

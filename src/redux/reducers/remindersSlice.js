@@ -5,13 +5,13 @@ const remindersSlice = createSlice({
   name: 'reminders',
   initialState: {isPermissionDenied: false},
   reducers: {
-    permissionReceived: (state, {payload: permission}) => {
+    setPermission: (state, {payload: permission}) => {
       state.isPermissionDenied = permission === 'denied';
     },
   },
 });
 
-export const {permissionReceived} = remindersSlice.actions;
+export const {setPermission} = remindersSlice.actions;
 
 export const selectIsPermissionDenied = state => state.reminders.isPermissionDenied;
 

@@ -1,6 +1,6 @@
 import {createSlice} from '@reduxjs/toolkit';
 import {DEFAULT_SETTINGS} from '~domain/settings/defaults';
-import {bidAdded} from './bidsSlice';
+import {addBid} from './bidsSlice';
 
 const settingsSlice = createSlice({
   name: 'settings',
@@ -12,7 +12,7 @@ const settingsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(bidAdded, (state, action) => {
+    builder.addCase(addBid, (state, action) => {
       state.nextBidNumber = action.payload.number + 1;
     }),
 });
@@ -20,5 +20,7 @@ const settingsSlice = createSlice({
 export const {updateSettings} = settingsSlice.actions;
 
 export const selectSettings = state => state.settings;
+
+export const selectFollowUpDays = state => state.settings.followUpDays;
 
 export default settingsSlice.reducer;

@@ -9,38 +9,32 @@ const storageSlice = createSlice({
     unreadableBidCount: 0,
   },
   reducers: {
-    loadSucceeded: (state, {payload: {unreadableBidCount}}) => {
+    finishLoad: (state, {payload: {unreadableBidCount}}) => {
       state.isLoaded = true;
       state.loadError = null;
       state.unreadableBidCount = unreadableBidCount;
     },
-    loadFailed: (state, {payload: loadError}) => {
+    failLoad: (state, {payload: loadError}) => {
       state.loadError = loadError;
     },
-    writeSucceeded: state => {
+    finishWrite: state => {
       state.hasWriteError = false;
     },
-    writeFailed: state => {
+    failWrite: state => {
       state.hasWriteError = true;
     },
-    unreadableBidsDismissed: state => {
+    dismissUnreadableBids: state => {
       state.unreadableBidCount = 0;
     },
     // The root reducer applies the payload: {profile, settings, bids: Bid[], backup?}.
-    dataReplaced: state => {
+    replaceData: state => {
       state.unreadableBidCount = 0;
     },
   },
 });
 
-export const {
-  dataReplaced,
-  loadFailed,
-  loadSucceeded,
-  unreadableBidsDismissed,
-  writeFailed,
-  writeSucceeded,
-} = storageSlice.actions;
+export const {replaceData, failLoad, finishLoad, dismissUnreadableBids, failWrite, finishWrite} =
+  storageSlice.actions;
 
 export const selectStorageStatus = state => state.storage;
 

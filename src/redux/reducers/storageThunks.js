@@ -1,5 +1,5 @@
 import {createSlices} from '~redux/store/createSlices';
-import {dataReplaced, loadFailed, loadSucceeded, selectStorageStatus} from './storageSlice';
+import {replaceData, failLoad, finishLoad, selectStorageStatus} from './storageSlice';
 
 /** Loads once, or again after a failure. Resolves to whether the data is loaded. */
 export const loadStoredData =
@@ -9,19 +9,19 @@ export const loadStoredData =
       return true;
     }
     try {
-      dispatch(loadSucceeded(await persistence.load()));
+      dispatch(finishLoad(await persistence.load()));
       return true;
     } catch (error) {
-      dispatch(loadFailed(error.code === 'newer_format' ? 'newer_format' : 'unreadable'));
+      dispatch(failLoad(error.code === 'newer_format' ? 'newer_format' : 'unreadable'));
       return false;
     }
   };
 
-/** Continues without the data that failed to load, and leaves its rows in storage for good. */
+/** Continues without the data that failed to load, and leaves its rows in storage permanently. */
 export const startWithEmptyData =
   () =>
   async (dispatch, getState, {persistence}) => {
-    dispatch(loadSucceeded(await persistence.startEmpty()));
+    dispatch(finishLoad(await persistence.startEmpty()));
   };
 
 /** Resolves once every edit so far is in storage, and rejects if the write fails. */
@@ -37,4 +37,4 @@ export const flushStorage =
 export const replaceStoredData =
   data =>
   (dispatch, getState, {persistence}) =>
-    persistence.replace(createSlices(data), () => dispatch(dataReplaced(data)));
+    persistence.replace(createSlices(data), () => dispatch(replaceData(data)));

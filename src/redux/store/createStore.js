@@ -1,7 +1,7 @@
 import {configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
 import {FLUSH, PERSIST, REHYDRATE, persistReducer} from 'redux-persist';
-import {dataReplaced} from '~redux/reducers/storageSlice';
-import {createPersistence} from './createPersistence';
+import {replaceData} from '~redux/reducers/storageSlice';
+import {createPersistence} from './persistence/createPersistence';
 import rootReducer from './rootReducer';
 
 // These checks walk the state on every action, which is too slow for thousands of bids. The rest
@@ -21,7 +21,7 @@ export const createStore = services => {
         serializableCheck: {
           ...DEVELOPMENT_CHECK_OPTIONS,
           // The first two carry functions, and the others every bid.
-          ignoredActions: [FLUSH, PERSIST, REHYDRATE, dataReplaced.type],
+          ignoredActions: [FLUSH, PERSIST, REHYDRATE, replaceData.type],
         },
       }).prepend(createListenerMiddleware().middleware),
   });

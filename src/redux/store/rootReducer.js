@@ -2,14 +2,14 @@ import {combineReducers} from '@reduxjs/toolkit';
 import backup from '~redux/reducers/backupSlice';
 import backupTransfer from '~redux/reducers/backupTransferSlice';
 import bids from '~redux/reducers/bidsSlice';
-import profile from '~redux/reducers/companySlice';
+import profile from '~redux/reducers/companyProfileSlice';
 import entitlement from '~redux/reducers/entitlementSlice';
 import reminders from '~redux/reducers/remindersSlice';
 import settings from '~redux/reducers/settingsSlice';
-import storage, {dataReplaced} from '~redux/reducers/storageSlice';
+import storage, {replaceData} from '~redux/reducers/storageSlice';
 import {createSlices} from './createSlices';
 
-const combinedReducer = combineReducers({
+const slicesReducer = combineReducers({
   profile,
   settings,
   bids,
@@ -21,10 +21,10 @@ const combinedReducer = combineReducers({
 });
 
 const rootReducer = (state, action) => {
-  if (dataReplaced.match(action)) {
-    return combinedReducer({...state, ...createSlices(action.payload)}, action);
+  if (replaceData.match(action)) {
+    return slicesReducer({...state, ...createSlices(action.payload)}, action);
   }
-  return combinedReducer(state, action);
+  return slicesReducer(state, action);
 };
 
 export default rootReducer;

@@ -1,8 +1,8 @@
 import {GroupHeading} from '~components/Common';
 import {Screen} from '~components/Layout';
-import useBackupList from '~hooks/useBackupList';
-import useBackups from '~hooks/useBackups';
-import useCompany from '~hooks/useCompany';
+import useBackupList from '~hooks/backup/useBackupList';
+import useBackups from '~hooks/backup/useBackups';
+import useCompanyProfile from '~hooks/settings/useCompanyProfile';
 import AccountHeader from './AccountHeader';
 import BackupList from './BackupList';
 import ErrorNotice from './ErrorNotice';
@@ -11,7 +11,7 @@ import RestoreProgress from './RestoreProgress';
 import useTransferActions from './useTransferActions';
 
 const AccountBackups = () => {
-  const {profile} = useCompany();
+  const {profile} = useCompanyProfile();
   const {transfer, isTransferRunning, dismissTransferError} = useBackups();
   const list = useBackupList();
   const {startBackup, startRestore, retryTransfer} = useTransferActions(list.backups);

@@ -1,8 +1,8 @@
 import LogOut from 'lucide-react-native/icons/log-out';
-import Trash from 'lucide-react-native/icons/trash';
-import useAccount from '~hooks/useAccount';
-import useSheet from '~hooks/useSheet';
-import useToast from '~hooks/useToast';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import useAccount from '~hooks/backup/useAccount';
+import useSheet from '~hooks/ui/useSheet';
+import useToast from '~hooks/ui/useToast';
 import BackupHeader from './BackupHeader';
 import DeleteAccountSheet from './DeleteAccountSheet';
 
@@ -19,7 +19,7 @@ const AccountHeader = ({backups, isMenuHidden}) => {
 
   const menuItems = [
     {label: 'Sign out', caption: 'Your bids stay on this phone', icon: LogOut, onSelect: signOut},
-    {label: 'Delete account', icon: Trash, isDestructive: true, onSelect: confirmDeletion},
+    {label: 'Delete account', icon: Trash2, isDestructive: true, onSelect: confirmDeletion},
   ];
 
   return <BackupHeader subtitle={email} menuItems={isMenuHidden ? undefined : menuItems} />;

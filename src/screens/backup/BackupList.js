@@ -4,12 +4,11 @@ import {Button, ListCard, ListRow, Spinner, ThemedText} from '~components/Common
 import {formatBackupTime} from '~domain/backup/dates';
 import {MAX_BACKUP_COUNT} from '~domain/backup/payload';
 import {formatCount} from '~domain/numbers';
-import useAccount from '~hooks/useAccount';
-import useNow from '~hooks/useNow';
+import {capitalizeText} from '~domain/text';
+import useAccount from '~hooks/backup/useAccount';
+import useNow from '~hooks/ui/useNow';
 import {describeError} from './describeError';
 import StatusCard from './StatusCard';
-
-const capitalizeText = text => text[0].toUpperCase() + text.slice(1);
 
 const BackupList = ({list: {backups, error, reloadBackups}, isDisabled, onRestore}) => {
   const now = useNow();

@@ -1,4 +1,4 @@
-import useAccount from '~hooks/useAccount';
+import useAccount from '~hooks/backup/useAccount';
 import AccountBackups from './AccountBackups';
 import SignIn from './SignIn';
 

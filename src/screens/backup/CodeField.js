@@ -3,9 +3,9 @@ import {StyleSheet} from 'react-native';
 import {OtpInput} from 'react-native-otp-entry';
 import {ThemedText} from '~components/Common';
 import {CODE_LENGTH, parseCodeInput} from '~domain/backup/signIn';
-import useAnnouncement from '~hooks/useAnnouncement';
-import useTheme from '~hooks/useTheme';
-import useThemedStyles from '~hooks/useThemedStyles';
+import useAnnouncement from '~hooks/ui/useAnnouncement';
+import useTheme from '~hooks/ui/useTheme';
+import useThemedStyles from '~hooks/ui/useThemedStyles';
 import {MAX_FONT_SCALE, radii, spacing, typography} from '~theme';
 
 const WRONG_CODE_MESSAGE = 'That code is wrong or has expired. Check it, or send a new one.';

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {Button, ToneIcon} from '~components/Common';
 import SheetHeading from '~components/Sheets/SheetHeading';
 import {formatCount} from '~domain/numbers';
-import useAccount from '~hooks/useAccount';
+import useAccount from '~hooks/backup/useAccount';
 import ErrorNotice from './ErrorNotice';
 
 const describeDeletedBackups = backups => {

@@ -2,14 +2,14 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import {ThemedText} from '~components/Common';
 import {EMAIL_INPUT_PROPS, FormScreen, SubmitButton, TextField} from '~components/Form';
 import {emailFormSchema} from '~domain/backup/signIn';
-import useCompany from '~hooks/useCompany';
-import useValidatedForm from '~hooks/useValidatedForm';
+import useValidatedForm from '~hooks/forms/useValidatedForm';
+import useCompanyProfile from '~hooks/settings/useCompanyProfile';
 import BackupHeader from './BackupHeader';
 import ErrorNotice from './ErrorNotice';
 import StepHeading from './StepHeading';
 
 const EmailStep = ({signIn}) => {
-  const {profile} = useCompany();
+  const {profile} = useCompanyProfile();
   const form = useValidatedForm(emailFormSchema, {email: signIn.email ?? profile?.email ?? ''});
   const sendCode = ({email}) => signIn.sendCode(email);
 

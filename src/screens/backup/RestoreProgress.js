@@ -2,8 +2,8 @@ import {usePreventRemove} from '@react-navigation/native';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import {Spinner, StateMessage} from '~components/Common';
 import {Screen} from '~components/Layout';
-import useAccount from '~hooks/useAccount';
-import useToast from '~hooks/useToast';
+import useAccount from '~hooks/backup/useAccount';
+import useToast from '~hooks/ui/useToast';
 import BackupHeader from './BackupHeader';
 import UploadProgress from './UploadProgress';
 

@@ -1,4 +1,4 @@
-import useSignIn from '~hooks/useSignIn';
+import useSignIn from '~hooks/backup/useSignIn';
 import CodeStep from './CodeStep';
 import EmailStep from './EmailStep';
 

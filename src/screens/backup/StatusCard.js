@@ -7,7 +7,7 @@ const StatusCard = ({icon, tone, title, message, children}) => (
     <View style={styles.icon}>
       <ToneIcon icon={icon} tone={tone} />
     </View>
-    <View aria-live="polite">
+    <View>
       <ThemedText variant="heading" align="center">
         {title}
       </ThemedText>

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {ThemedText} from '~components/Common';
 import {formatPercent} from '~domain/numbers';
-import useThemedStyles from '~hooks/useThemedStyles';
+import useThemedStyles from '~hooks/ui/useThemedStyles';
 import {radii, sizes, spacing} from '~theme';
 
 const UploadProgress = ({fraction}) => {

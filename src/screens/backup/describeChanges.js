@@ -1,4 +1,5 @@
-import {formatCount, formatList} from '~domain/numbers';
+import {formatCount} from '~domain/numbers';
+import {formatList} from '~domain/text';
 
 export const describeChanges = changes => {
   const {hasChanges, changedBidCount, deletedBidCount} = changes;

@@ -1,11 +1,14 @@
 import {formatCount} from '~domain/numbers';
 
+// A longer wait is shown in hours.
+const MAX_DISPLAYED_MINUTES = 90;
+
 const formatWaitTime = seconds => {
   if (!seconds) {
     return 'a few minutes';
   }
   const minuteCount = Math.ceil(seconds / 60);
-  return minuteCount <= 90
+  return minuteCount <= MAX_DISPLAYED_MINUTES
     ? formatCount(minuteCount, 'minute')
     : formatCount(Math.ceil(minuteCount / 60), 'hour');
 };

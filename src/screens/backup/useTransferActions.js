@@ -1,17 +1,17 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import {formatBackupTime} from '~domain/backup/dates';
 import {formatCount} from '~domain/numbers';
-import useBackups from '~hooks/useBackups';
-import useCompany from '~hooks/useCompany';
-import useConfirmation from '~hooks/useConfirmation';
-import useToast from '~hooks/useToast';
+import useBackups from '~hooks/backup/useBackups';
+import useCompanyProfile from '~hooks/settings/useCompanyProfile';
+import useConfirmation from '~hooks/ui/useConfirmation';
+import useToast from '~hooks/ui/useToast';
 
 const describeBackup = ({bidCount, createdAt}) =>
   `the ${formatCount(bidCount, 'bid')} from ${formatBackupTime(createdAt, new Date())}`;
 
 /** Starts transfers after their confirmations. `backups` is null while the list is unknown. */
 const useTransferActions = backups => {
-  const {profile} = useCompany();
+  const {profile} = useCompanyProfile();
   const {localBidCount, needsSafetyBackup, transfer, createBackup, restoreBackup} = useBackups();
   const askConfirmation = useConfirmation();
   const showToast = useToast();

@@ -4,7 +4,7 @@ import {Card} from '~components/Common';
 import {Screen} from '~components/Layout';
 import RemindersOffNotice from '~components/RemindersOffNotice';
 import UnconfirmedSendNotice from '~components/UnconfirmedSendNotice';
-import useBid from '~hooks/useBid';
+import useBid from '~hooks/bids/useBid';
 import BidFooter from './BidFooter';
 import BidHeader from './BidHeader';
 import BidLineItems from './BidLineItems';

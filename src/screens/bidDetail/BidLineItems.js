@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {ListCard, ListRow, ThemedText} from '~components/Common';
 import {calculateLineCents} from '~domain/estimate';
-import {formatMoney, formatNumber} from '~domain/numbers';
+import {formatMoney, formatQuantity} from '~domain/numbers';
 import {MAX_LINE_ITEM_COUNT} from '~domain/schemas/bid';
-import useEntitlementGate from '~hooks/useEntitlementGate';
+import useEntitlementGate from '~hooks/subscription/useEntitlementGate';
 import ScopeHeading from './ScopeHeading';
 
 const describeQuantity = ({quantity, unit, unitCostCents}) =>
-  [formatNumber(quantity, 4), unit, quantity !== 1 && `× ${formatMoney(unitCostCents)}`]
+  [formatQuantity(quantity), unit, quantity !== 1 && `× ${formatMoney(unitCostCents)}`]
     .filter(Boolean)
     .join(' ');
 

@@ -5,7 +5,7 @@ import {Button, Card, ListCard, ListRow, StateMessage} from '~components/Common'
 import SectionThumbnail from '~components/SectionThumbnail';
 import {MAX_SECTION_COUNT} from '~domain/schemas/bid';
 import {getSectionTitle, summarizeSection} from '~domain/sections';
-import useEntitlementGate from '~hooks/useEntitlementGate';
+import useEntitlementGate from '~hooks/subscription/useEntitlementGate';
 import ScopeHeading from './ScopeHeading';
 
 const BidSections = ({bid}) => {

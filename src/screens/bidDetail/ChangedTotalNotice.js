@@ -4,7 +4,7 @@ import Send from 'lucide-react-native/icons/send';
 import {Button, Notice} from '~components/Common';
 import {hasChangedSinceSent} from '~domain/bids';
 import {formatMoney} from '~domain/numbers';
-import useEntitlementGate from '~hooks/useEntitlementGate';
+import useEntitlementGate from '~hooks/subscription/useEntitlementGate';
 
 const ChangedTotalNotice = ({bid}) => {
   const {navigate} = useNavigation();

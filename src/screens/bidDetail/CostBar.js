@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import useTheme from '~hooks/useTheme';
+import useTheme from '~hooks/ui/useTheme';
 import {radii, spacing} from '~theme';
 
 /** Each category's share of the cost. The rows below it give the same figures as text. */

@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {FadeInView, Icon, ThemedText, Touchable} from '~components/Common';
 import MoneyRow from '~components/MoneyRow';
 import {formatMoney} from '~domain/numbers';
-import useTheme from '~hooks/useTheme';
+import useTheme from '~hooks/ui/useTheme';
 import {sizes, spacing} from '~theme';
 
 const SWATCH_SIZE = 10;

@@ -5,8 +5,8 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Phone from 'lucide-react-native/icons/phone';
 import {Button, Card, Chip, Columns, GroupHeading, RowContent} from '~components/Common';
-import useEntitlementGate from '~hooks/useEntitlementGate';
-import useLinks from '~hooks/useLinks';
+import useEntitlementGate from '~hooks/subscription/useEntitlementGate';
+import useLinks from '~hooks/ui/useLinks';
 
 const CustomerCard = ({bid}) => {
   const {navigate} = useNavigation();

@@ -6,12 +6,12 @@ import {Button, Notice} from '~components/Common';
 import {getFollowUpDueAt, isOverdue} from '~domain/bids';
 import {formatAge, formatShortDate} from '~domain/dates';
 import {formatCount} from '~domain/numbers';
-import useBidActions from '~hooks/useBidActions';
-import useEntitlementGate from '~hooks/useEntitlementGate';
-import useLinks from '~hooks/useLinks';
-import useNow from '~hooks/useNow';
-import useSettings from '~hooks/useSettings';
-import useToast from '~hooks/useToast';
+import useBidActions from '~hooks/bids/useBidActions';
+import useSettings from '~hooks/settings/useSettings';
+import useEntitlementGate from '~hooks/subscription/useEntitlementGate';
+import useLinks from '~hooks/ui/useLinks';
+import useNow from '~hooks/ui/useNow';
+import useToast from '~hooks/ui/useToast';
 import IconCaption from './IconCaption';
 
 /** The follow-up of an active bid: its date, or once that has passed, the ways to act on it. */

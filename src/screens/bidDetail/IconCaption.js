@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Icon, ThemedText} from '~components/Common';
-import {sizes} from '~theme';
+import {sizes, spacing} from '~theme';
 
 const IconCaption = ({icon, text}) => (
   <View style={styles.row}>
@@ -12,7 +12,7 @@ const IconCaption = ({icon, text}) => (
 );
 
 const styles = StyleSheet.create({
-  row: {alignItems: 'center', flexDirection: 'row', flexShrink: 1, gap: 6},
+  row: {alignItems: 'center', flexDirection: 'row', flexShrink: 1, gap: spacing.inline},
   text: {flexShrink: 1},
 });
 

@@ -3,10 +3,10 @@ import {Button, Notice} from '~components/Common';
 import {isSnapshotOutdated} from '~domain/bids';
 import {calculateTotals} from '~domain/estimate';
 import {formatMoney} from '~domain/numbers';
-import useBidActions from '~hooks/useBidActions';
-import useConfirmation from '~hooks/useConfirmation';
-import useEntitlementGate from '~hooks/useEntitlementGate';
-import useSettings from '~hooks/useSettings';
+import useBidActions from '~hooks/bids/useBidActions';
+import useSettings from '~hooks/settings/useSettings';
+import useEntitlementGate from '~hooks/subscription/useEntitlementGate';
+import useConfirmation from '~hooks/ui/useConfirmation';
 
 const describeTotalChange = (oldTotalCents, newTotalCents) =>
   oldTotalCents === newTotalCents

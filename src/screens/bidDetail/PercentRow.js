@@ -2,9 +2,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import {StyleSheet, View} from 'react-native';
 import {Icon, ThemedText, Touchable} from '~components/Common';
 import {formatMoney, formatPercent} from '~domain/numbers';
-import useEntitlementGate from '~hooks/useEntitlementGate';
-import useSheet from '~hooks/useSheet';
-import useThemedStyles from '~hooks/useThemedStyles';
+import useEntitlementGate from '~hooks/subscription/useEntitlementGate';
+import useSheet from '~hooks/ui/useSheet';
+import useThemedStyles from '~hooks/ui/useThemedStyles';
 import {radii, sizes, spacing} from '~theme';
 import PercentSheet from './PercentSheet';
 

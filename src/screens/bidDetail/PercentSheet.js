@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import {FormSheet, NumberField} from '~components/Form';
 import {formatNumberInput} from '~domain/numbers';
 import {percentInputSchema} from '~domain/schemas/inputs';
-import useValidatedForm from '~hooks/useValidatedForm';
+import useValidatedForm from '~hooks/forms/useValidatedForm';
 
 const percentFormSchema = v.object({pct: percentInputSchema});
 

@@ -6,7 +6,7 @@ import {calculateTotals} from '~domain/estimate';
 import {formatMoney, formatMoneyInput} from '~domain/numbers';
 import {createMoneyInputSchema} from '~domain/schemas/inputs';
 import {jobPriceCentsSchema} from '~domain/schemas/values';
-import useValidatedForm from '~hooks/useValidatedForm';
+import useValidatedForm from '~hooks/forms/useValidatedForm';
 import ProfitRow from './ProfitRow';
 
 const overrideFormSchema = v.object({

@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {Divider} from '~components/Common';
 import MoneyRow from '~components/MoneyRow';
 import {calculateDepositCents} from '~domain/bids';
-import useBidActions from '~hooks/useBidActions';
+import useBidActions from '~hooks/bids/useBidActions';
 import {spacing} from '~theme';
 import PercentRow from './PercentRow';
 import ProfitRow from './ProfitRow';

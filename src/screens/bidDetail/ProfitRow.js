@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import MoneyRow from '~components/MoneyRow';
 import {calculateProfit} from '~domain/bids';
 import {formatPercent} from '~domain/numbers';
-import useTheme from '~hooks/useTheme';
+import useTheme from '~hooks/ui/useTheme';
 import {radii, spacing} from '~theme';
 
 const describeProfit = ({profitCents, marginPct}) => {
@@ -30,7 +30,7 @@ const ProfitRow = ({totals}) => {
 };
 
 const styles = StyleSheet.create({
-  row: {borderRadius: radii.button, paddingHorizontal: 14, paddingVertical: spacing.md},
+  row: {borderRadius: radii.button, paddingHorizontal: spacing.panel, paddingVertical: spacing.md},
 });
 
 export default ProfitRow;

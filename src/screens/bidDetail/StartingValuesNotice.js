@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import {Button, Notice} from '~components/Common';
-import {formatList} from '~domain/numbers';
-import useSettings from '~hooks/useSettings';
+import {formatList} from '~domain/text';
+import useSettings from '~hooks/settings/useSettings';
 
 const StartingValuesNotice = () => {
   const {navigate} = useNavigation();

@@ -5,10 +5,10 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import {Button, ButtonRow, Notice} from '~components/Common';
 import {hasScope} from '~domain/bids';
 import {formatShortDate} from '~domain/dates';
-import useBidActions from '~hooks/useBidActions';
-import useEntitlementGate from '~hooks/useEntitlementGate';
-import useIsRecentlyChanged from '~hooks/useIsRecentlyChanged';
-import useNow from '~hooks/useNow';
+import useBidActions from '~hooks/bids/useBidActions';
+import useEntitlementGate from '~hooks/subscription/useEntitlementGate';
+import useIsRecentlyChanged from '~hooks/ui/useIsRecentlyChanged';
+import useNow from '~hooks/ui/useNow';
 
 const OUTCOMES = {
   awarded: {label: 'Awarded', tone: 'success', icon: Trophy},
@@ -23,8 +23,7 @@ const StatusActions = ({bid}) => {
   const isRecentlyChanged = useIsRecentlyChanged(bid);
 
   const getButtonProps = status => ({
-    // Unlike `isDisabled`, this does not dim the button, which would flicker.
-    disabled: isRecentlyChanged,
+    isPressIgnored: isRecentlyChanged,
     onPress: withEntitlement(() => setStatus(status)),
   });
 

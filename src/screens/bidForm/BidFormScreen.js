@@ -1,10 +1,11 @@
 import {FormScreen, SubmitButton} from '~components/Form';
 import {StackHeader} from '~components/Layout';
-import useBid from '~hooks/useBid';
-import useBidActions from '~hooks/useBidActions';
-import useCreateBid from '~hooks/useCreateBid';
-import useEntitlementGate from '~hooks/useEntitlementGate';
-import useScreenForm from '~hooks/useScreenForm';
+import {formatBidSubtitle} from '~domain/bidList';
+import useBid from '~hooks/bids/useBid';
+import useBidActions from '~hooks/bids/useBidActions';
+import useCreateBid from '~hooks/bids/useCreateBid';
+import useScreenForm from '~hooks/forms/useScreenForm';
+import useEntitlementGate from '~hooks/subscription/useEntitlementGate';
 import BidFields from './BidFields';
 import {bidFormSchema, getBidInputs} from './bidForm';
 
@@ -27,7 +28,7 @@ const BidFormScreen = ({navigation, route}) => {
   };
 
   const header = bid ? (
-    <StackHeader title="Edit Bid" subtitle={`#${bid.number} · ${bid.customer.name}`} />
+    <StackHeader title="Edit Bid" subtitle={formatBidSubtitle(bid)} />
   ) : (
     <StackHeader title="New Bid" subtitle="A name is enough to start" />
   );

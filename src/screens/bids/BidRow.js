@@ -4,11 +4,11 @@ import {memo} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import BidStatusBadge from '~components/BidStatusBadge';
 import {Badge, Card, Divider, ThemedText, Touchable} from '~components/Common';
-import {describeBidAge, STATUS_LABELS} from '~domain/bidList';
+import {describeBidAge, BID_STATUS_LABELS} from '~domain/bidList';
 import {isOverdue} from '~domain/bids';
 import {formatMoney} from '~domain/numbers';
-import useBid from '~hooks/useBid';
-import useSettings from '~hooks/useSettings';
+import useBid from '~hooks/bids/useBid';
+import useSettings from '~hooks/settings/useSettings';
 import {spacing} from '~theme';
 
 /** Selects its own totals, so that a draft is priced only while its row is rendered. */
@@ -26,7 +26,9 @@ const BidRow = ({bidId, now}) => {
   const total = formatMoney(totals.totalCents);
   const isBidOverdue = isOverdue(bid, settings.followUpDays, now);
   const caption = `#${number} · ${describeBidAge(bid, now)}`;
-  const statusLabel = isBidOverdue ? `${STATUS_LABELS[status]}, Overdue` : STATUS_LABELS[status];
+  const statusLabel = isBidOverdue
+    ? `${BID_STATUS_LABELS[status]}, Overdue`
+    : BID_STATUS_LABELS[status];
 
   const openBid = () => {
     Keyboard.dismiss();
@@ -69,7 +71,7 @@ const BidRow = ({bidId, now}) => {
 
 const styles = StyleSheet.create({
   row: {marginTop: spacing.md},
-  card: {gap: 10, paddingVertical: 14},
+  card: {gap: 10, paddingVertical: spacing.panel},
   titleLine: {flexDirection: 'row', gap: spacing.md, marginBottom: 2},
   customerName: {flex: 1},
   statusLine: {

@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import {IconButton} from '~components/Common';
 import {TabHeader} from '~components/Layout';
 import {getListSubtitle} from '~domain/bidList';
-import useSubscription from '~hooks/useSubscription';
+import useSubscription from '~hooks/subscription/useSubscription';
 import WinRatePanel from './WinRatePanel';
 
 const BidsHeader = ({summary, now, onSearch, onCreateBid}) => {

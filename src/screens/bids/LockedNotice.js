@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import {Button, Notice} from '~components/Common';
-import useSubscription from '~hooks/useSubscription';
+import useSubscription from '~hooks/subscription/useSubscription';
 
 const LockedNotice = () => {
   const navigation = useNavigation();

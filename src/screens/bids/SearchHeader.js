@@ -4,9 +4,9 @@ import X from 'lucide-react-native/icons/x';
 import {useCallback} from 'react';
 import {BackHandler, Keyboard, Platform, StyleSheet, View} from 'react-native';
 import {IconButton} from '~components/Common';
-import FieldInput from '~components/Form/FieldInput';
-import HeaderFrame from '~components/Layout/HeaderFrame';
-import useThemedStyles from '~hooks/useThemedStyles';
+import {FieldInput} from '~components/Form';
+import {HeaderFrame} from '~components/Layout';
+import useThemedStyles from '~hooks/ui/useThemedStyles';
 import {radii, spacing} from '~theme';
 
 const subscribeToBackButton = listener => {
@@ -39,7 +39,6 @@ const SearchHeader = ({query, onChangeQuery, onClose}) => {
             autoComplete="off"
             returnKeyType="search"
             onChangeText={onChangeQuery}
-            onFocusChange={() => {}}
             onSubmitEditing={Keyboard.dismiss}
           />
           {query !== '' && (

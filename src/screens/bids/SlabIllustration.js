@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import Svg, {Ellipse, G, Path} from 'react-native-svg';
-import useTheme from '~hooks/useTheme';
-import {lightColors} from '~theme';
+import useTheme from '~hooks/ui/useTheme';
+import {lightPalette} from '~theme';
 
 const SLAB_PATH = 'M110 30l84 36-84 36-84-36z';
 const RIGHT_FORM_PATH = 'M194 66l-84 36v12l84-36z';
@@ -23,7 +23,7 @@ const SlabIllustration = () => {
         <Path d={SLAB_PATH} fill={colors.inputBorder} opacity={0.16} />
         <Path d="M26 66l84 36v12L26 78z" fill={colors.accent} />
         <Path d={RIGHT_FORM_PATH} fill={colors.accent} />
-        <Path d={RIGHT_FORM_PATH} fill={lightColors.joint} opacity={0.45} />
+        <Path d={RIGHT_FORM_PATH} fill={lightPalette.joint} opacity={0.45} />
         <Path
           d="M68 48l84 36M152 48 68 84"
           stroke={colors.inputBorder}

@@ -1,13 +1,13 @@
 import {StyleSheet, View} from 'react-native';
 import {ChipGroup} from '~components/Common';
-import {STATUS_LABELS} from '~domain/bidList';
+import {BID_STATUS_LABELS} from '~domain/bidList';
 import {spacing} from '~theme';
 
 const FILTER_OPTIONS = [
   {value: 'all', label: 'All'},
-  {value: 'active', label: STATUS_LABELS.active},
-  {value: 'awarded', label: STATUS_LABELS.awarded},
-  {value: 'lost', label: STATUS_LABELS.lost},
+  {value: 'active', label: BID_STATUS_LABELS.active},
+  {value: 'awarded', label: BID_STATUS_LABELS.awarded},
+  {value: 'lost', label: BID_STATUS_LABELS.lost},
 ];
 
 const StatusFilter = ({filter, onChange}) => (

@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {Metric, ThemedText} from '~components/Common';
 import {HeaderPanel} from '~components/Layout';
-import {STATUS_LABELS} from '~domain/bidList';
+import {BID_STATUS_LABELS} from '~domain/bidList';
 import {formatNumber} from '~domain/numbers';
-import useThemedStyles from '~hooks/useThemedStyles';
+import useThemedStyles from '~hooks/ui/useThemedStyles';
 import {spacing} from '~theme';
 import WinRateRing from './WinRateRing';
 
@@ -28,7 +28,7 @@ const WinRatePanel = ({summary: {winRatePct, countByStatus}}) => {
           <Metric
             key={status}
             value={formatNumber(countByStatus[status])}
-            label={STATUS_LABELS[status]}
+            label={BID_STATUS_LABELS[status]}
             isOnHeader
           />
         ))}

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 import {ThemedText} from '~components/Common';
-import useTheme from '~hooks/useTheme';
+import useTheme from '~hooks/ui/useTheme';
 
 const SIZE = 58;
 const STROKE_WIDTH = 6;

@@ -1,13 +1,13 @@
 import {FormScreen, SubmitButton} from '~components/Form';
 import {StackHeader} from '~components/Layout';
-import useCompany from '~hooks/useCompany';
-import useScreenForm from '~hooks/useScreenForm';
-import useToast from '~hooks/useToast';
+import useScreenForm from '~hooks/forms/useScreenForm';
+import useCompanyProfile from '~hooks/settings/useCompanyProfile';
+import useToast from '~hooks/ui/useToast';
 import CompanyFields from './CompanyFields';
 import {companyFormSchema, getCompanyInputs} from './companyForm';
 
 const CompanyProfileScreen = () => {
-  const {profile, saveProfile} = useCompany();
+  const {profile, saveProfile} = useCompanyProfile();
   const showToast = useToast();
   const form = useScreenForm(companyFormSchema, getCompanyInputs(profile));
 

@@ -3,10 +3,10 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import {StyleSheet, View} from 'react-native';
 import {IconButton, RowContent, Touchable} from '~components/Common';
 import CompanyLogo from '~components/CompanyLogo';
-import useFormInput from '~hooks/useFormInput';
+import useFormInput from '~hooks/forms/useFormInput';
+import useThemedStyles from '~hooks/ui/useThemedStyles';
+import useToast from '~hooks/ui/useToast';
 import useServices from '~hooks/useServices';
-import useThemedStyles from '~hooks/useThemedStyles';
-import useToast from '~hooks/useToast';
 import {radii, spacing} from '~theme';
 
 const PICK_ERROR_MESSAGES = {

@@ -1,14 +1,14 @@
 import {Button} from '~components/Common';
 import {FormScreen, SubmitButton} from '~components/Form';
 import {BrandHeader} from '~components/Layout';
-import useCompany from '~hooks/useCompany';
-import useIsKeyboardVisible from '~hooks/useIsKeyboardVisible';
-import useValidatedForm from '~hooks/useValidatedForm';
+import useValidatedForm from '~hooks/forms/useValidatedForm';
+import useCompanyProfile from '~hooks/settings/useCompanyProfile';
+import useIsKeyboardVisible from '~hooks/ui/useIsKeyboardVisible';
 import CompanyFields from './CompanyFields';
 import {companyFormSchema, getCompanyInputs} from './companyForm';
 
 const OnboardingScreen = ({navigation}) => {
-  const {saveProfile} = useCompany();
+  const {saveProfile} = useCompanyProfile();
   const form = useValidatedForm(companyFormSchema, getCompanyInputs(null));
   // With the keyboard open, the full header and footer would leave a small phone no room to type.
   const isTyping = useIsKeyboardVisible();

@@ -3,28 +3,29 @@ import {v4 as createId} from 'uuid';
 import {FormScreen, SubmitButton, ToggleCard} from '~components/Form';
 import {StackHeader} from '~components/Layout';
 import MoneyRow from '~components/MoneyRow';
-import {findSavedLineItem} from '~domain/lineItems';
-import {removeById, upsertById} from '~domain/lists';
-import useBid from '~hooks/useBid';
-import useBidActions from '~hooks/useBidActions';
-import useEntitlementGate from '~hooks/useEntitlementGate';
-import useSavedLineItems from '~hooks/useSavedLineItems';
-import useScreenForm from '~hooks/useScreenForm';
+import {formatBidSubtitle} from '~domain/bidList';
+import {findByName, removeById, upsertById} from '~domain/collections';
+import useBid from '~hooks/bids/useBid';
+import useBidActions from '~hooks/bids/useBidActions';
+import useScreenForm from '~hooks/forms/useScreenForm';
+import useSavedLineItems from '~hooks/settings/useSavedLineItems';
+import useEntitlementGate from '~hooks/subscription/useEntitlementGate';
+import useDeleteMenuItem from '~hooks/ui/useDeleteMenuItem';
 import LineItemFields from './LineItemFields';
 import {calculateAmountCents, getLineItemInputs, lineItemFormSchema} from './lineItemForm';
 import SavedLineItemChips from './SavedLineItemChips';
-import useDeleteMenuItem from './useDeleteMenuItem';
 
 const LineItemEditorScreen = ({route}) => {
   const {bidId, lineItemId} = route.params;
   const {bid} = useBid(bidId);
   const {saveScope} = useBidActions(bidId);
   const {savedLineItems, addSavedLineItem} = useSavedLineItems();
+  const createDeleteMenuItem = useDeleteMenuItem();
   const withEntitlement = useEntitlementGate();
   const lineItem = bid.lineItems.find(({id}) => id === lineItemId);
   const form = useScreenForm(lineItemFormSchema, getLineItemInputs(lineItem));
   const amountCents = calculateAmountCents(form.inputs);
-  const isNameSaved = Boolean(findSavedLineItem(savedLineItems, form.inputs.name.trim()));
+  const isNameSaved = Boolean(findByName(savedLineItems, form.inputs.name.trim()));
 
   const saveLineItem = async ({isReusable, ...fields}) => {
     const lineItems = upsertById(bid.lineItems, {id: lineItemId ?? createId(), ...fields});
@@ -43,15 +44,16 @@ const LineItemEditorScreen = ({route}) => {
     }
   };
 
-  const deleteMenuItem = useDeleteMenuItem(
-    'Its cost comes off this bid.',
-    withEntitlement(deleteLineItem),
-  );
+  const deleteMenuItem = createDeleteMenuItem({
+    noun: 'extra',
+    message: 'Its cost comes off this bid.',
+    onDelete: withEntitlement(deleteLineItem),
+  });
 
   const header = (
     <StackHeader
       title={lineItemId ? 'Edit Extra' : 'New Extra'}
-      subtitle={`#${bid.number} · ${bid.customer.name}`}
+      subtitle={formatBidSubtitle(bid)}
       menuItems={lineItemId && [deleteMenuItem]}
     />
   );

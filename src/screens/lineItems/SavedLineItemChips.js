@@ -1,9 +1,13 @@
-import {Chip, ChipRow, ThemedText} from '~components/Common';
-import useSavedLineItems from '~hooks/useSavedLineItems';
+import {ChipGroup, ThemedText} from '~components/Common';
+import {findByName} from '~domain/collections';
+import useSavedLineItems from '~hooks/settings/useSavedLineItems';
 import {getSavedLineItemInputs} from './lineItemForm';
 
 const SavedLineItemChips = ({form}) => {
   const {savedLineItems} = useSavedLineItems();
+
+  const selectSavedLineItem = name =>
+    form.setInputs({...form.inputs, ...getSavedLineItemInputs(findByName(savedLineItems, name))});
 
   if (savedLineItems.length === 0) {
     return null;
@@ -11,19 +15,12 @@ const SavedLineItemChips = ({form}) => {
   return (
     <>
       <ThemedText variant="label">Start from a saved extra</ThemedText>
-      <ChipRow role="radiogroup" aria-label="Saved extras">
-        {savedLineItems.map(savedLineItem => (
-          <Chip
-            key={savedLineItem.id}
-            role="radio"
-            label={savedLineItem.name}
-            isSelected={savedLineItem.name === form.inputs.name}
-            onPress={() =>
-              form.setInputs({...form.inputs, ...getSavedLineItemInputs(savedLineItem)})
-            }
-          />
-        ))}
-      </ChipRow>
+      <ChipGroup
+        label="Saved extras"
+        options={savedLineItems.map(({name}) => ({value: name, label: name}))}
+        value={form.inputs.name}
+        onChange={selectSavedLineItem}
+      />
     </>
   );
 };

@@ -1,17 +1,18 @@
 import {useState} from 'react';
 import {FormScreen, SubmitButton} from '~components/Form';
 import {StackHeader} from '~components/Layout';
-import {removeById} from '~domain/lists';
-import useSavedLineItems from '~hooks/useSavedLineItems';
-import useScreenForm from '~hooks/useScreenForm';
+import {removeById} from '~domain/collections';
+import useScreenForm from '~hooks/forms/useScreenForm';
+import useSavedLineItems from '~hooks/settings/useSavedLineItems';
+import useDeleteMenuItem from '~hooks/ui/useDeleteMenuItem';
 import LineItemFields from './LineItemFields';
 import {createSavedLineItemFormSchema, getSavedLineItemInputs} from './lineItemForm';
-import useDeleteMenuItem from './useDeleteMenuItem';
 
 const SavedLineItemEditorScreen = ({route}) => {
   const savedLineItemId = route.params?.savedLineItemId;
   const {savedLineItems, addSavedLineItem, updateSavedLineItem, deleteSavedLineItem} =
     useSavedLineItems();
+  const createDeleteMenuItem = useDeleteMenuItem();
   const savedLineItem = savedLineItems.find(({id}) => id === savedLineItemId);
   // Created once, or a new name would count as taken while the screen closes after Save.
   const [schema] = useState(() =>
@@ -28,9 +29,13 @@ const SavedLineItemEditorScreen = ({route}) => {
     form.closeScreen();
   };
 
-  const deleteMenuItem = useDeleteMenuItem('Bids that already have it keep it.', () => {
-    deleteSavedLineItem(savedLineItemId);
-    form.closeScreen();
+  const deleteMenuItem = createDeleteMenuItem({
+    noun: 'extra',
+    message: 'Bids that already have it keep it.',
+    onDelete: () => {
+      deleteSavedLineItem(savedLineItemId);
+      form.closeScreen();
+    },
   });
 
   const header = savedLineItemId ? (

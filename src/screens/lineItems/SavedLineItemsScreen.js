@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import {Button, ListCard, ListRow, StateMessage} from '~components/Common';
 import {Footer, Screen, StackHeader} from '~components/Layout';
 import {formatMoney} from '~domain/numbers';
-import useSavedLineItems from '~hooks/useSavedLineItems';
+import useSavedLineItems from '~hooks/settings/useSavedLineItems';
 
 const describeUnitCost = ({unitCostCents, unit}) =>
   [formatMoney(unitCostCents), unit].filter(Boolean).join(' / ');

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
+import {findByName} from '~domain/collections';
 import {calculateLineCents} from '~domain/estimate';
-import {findSavedLineItem} from '~domain/lineItems';
 import {formatMoneyInput, formatNumberInput} from '~domain/numbers';
 import {
   createMoneyInputSchema,
@@ -26,7 +26,7 @@ export const lineItemFormSchema = v.object({
 /** `otherSavedLineItems` hold the names that are taken. */
 export const createSavedLineItemFormSchema = otherSavedLineItems => {
   const {name, unit, unitCostCents} = lineItemFormSchema.entries;
-  const isNameUnique = text => !findSavedLineItem(otherSavedLineItems, text);
+  const isNameUnique = text => !findByName(otherSavedLineItems, text);
   return v.object({
     name: v.pipe(name, v.check(isNameUnique, 'You already have an extra with this name')),
     unit,

@@ -3,8 +3,8 @@ import Share from 'lucide-react-native/icons/share';
 import Truck from 'lucide-react-native/icons/truck';
 import {Button, StateMessage} from '~components/Common';
 import {Footer, Screen, StackHeader} from '~components/Layout';
-import useEntitlementGate from '~hooks/useEntitlementGate';
-import useMaterialList from '~hooks/useMaterialList';
+import useMaterialList from '~hooks/bids/useMaterialList';
+import useEntitlementGate from '~hooks/subscription/useEntitlementGate';
 import MaterialGroup from './MaterialGroup';
 
 const MaterialListScreen = ({navigation, route}) => {

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import {FormSheet, TextField} from '~components/Form';
 import {createTextInputSchema} from '~domain/schemas/inputs';
 import {nameSchema} from '~domain/schemas/values';
-import useValidatedForm from '~hooks/useValidatedForm';
+import useValidatedForm from '~hooks/forms/useValidatedForm';
 
 const customerFormSchema = v.object({name: createTextInputSchema(nameSchema)});
 
@@ -19,6 +19,8 @@ const CustomerNameSheet = sheetProps => {
         autoComplete="off"
         autoFocus
         isRequired
+        returnKeyType="done"
+        onSubmitEditing={form.handleSubmit(output => sheetProps.onClose(output))}
       />
     </FormSheet>
   );

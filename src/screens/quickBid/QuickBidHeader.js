@@ -1,7 +1,8 @@
 import {ThemedText} from '~components/Common';
 import {HeaderPanel, TabHeader} from '~components/Layout';
 import {formatArea, formatMoney} from '~domain/numbers';
-import useIsKeyboardVisible from '~hooks/useIsKeyboardVisible';
+import useAnnouncement from '~hooks/ui/useAnnouncement';
+import useIsKeyboardVisible from '~hooks/ui/useIsKeyboardVisible';
 
 const describePrice = ({areaSqft, pricePerSqftCents}, isTaxed) =>
   `${formatArea(areaSqft)} at ${formatMoney(pricePerSqftCents)} per ft²${isTaxed ? ', before tax' : ''}`;
@@ -9,12 +10,13 @@ const describePrice = ({areaSqft, pricePerSqftCents}, isTaxed) =>
 const QuickBidHeader = ({price, isTaxed}) => {
   // A small phone needs the subtitle's line for the focused field.
   const isKeyboardVisible = useIsKeyboardVisible();
+  useAnnouncement(price && formatMoney(price.totalCents));
 
   return (
     <TabHeader
       title="Quick Bid"
       subtitle={isKeyboardVisible ? '' : 'A number for the customer, right now'}>
-      <HeaderPanel accessible aria-live="polite">
+      <HeaderPanel accessible>
         <ThemedText
           variant="display"
           color={price ? 'onHeader' : 'onHeaderSecondary'}

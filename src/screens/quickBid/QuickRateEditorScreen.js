@@ -1,18 +1,17 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useState} from 'react';
 import {ThemedText} from '~components/Common';
 import {AddOnsField, FormScreen, MoneyField, SubmitButton, TextField} from '~components/Form';
 import {StackHeader} from '~components/Layout';
-import {removeById} from '~domain/lists';
-import {createQuickRateFormSchema, getQuickRateInputs} from '~domain/quickBid';
-import useConfirmation from '~hooks/useConfirmation';
-import useQuickRates from '~hooks/useQuickRates';
-import useScreenForm from '~hooks/useScreenForm';
+import {removeById} from '~domain/collections';
+import useScreenForm from '~hooks/forms/useScreenForm';
+import useQuickRates from '~hooks/settings/useQuickRates';
+import useDeleteMenuItem from '~hooks/ui/useDeleteMenuItem';
+import {createQuickRateFormSchema, getQuickRateInputs} from './quickRateForm';
 
 const QuickRateEditorScreen = ({route}) => {
   const rateId = route.params?.rateId;
   const {quickRates, saveRate, deleteRate} = useQuickRates();
-  const askConfirmation = useConfirmation();
+  const createDeleteMenuItem = useDeleteMenuItem();
   const rate = quickRates.find(({id}) => id === rateId);
   // Created once: after Save, a new rate would be a duplicate of itself while the screen closes.
   const [schema] = useState(() => createQuickRateFormSchema(removeById(quickRates, rateId)));
@@ -23,22 +22,14 @@ const QuickRateEditorScreen = ({route}) => {
     form.closeScreen();
   };
 
-  const confirmDelete = async () => {
-    const isConfirmed = await askConfirmation({
-      title: `Delete ${rate.jobType}?`,
-      message: 'It leaves Quick Bid. Bids you made with it stay as they are.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
+  const deleteMenuItem = createDeleteMenuItem({
+    noun: 'job type',
+    message: 'It leaves Quick Bid. Bids you made with it stay as they are.',
+    onDelete: () => {
       form.closeScreen();
       deleteRate(rateId);
-    }
-  };
-
-  const menuItems = rate && [
-    {label: 'Delete job type', icon: Trash2, isDestructive: true, onSelect: confirmDelete},
-  ];
+    },
+  });
 
   return (
     <FormScreen
@@ -46,7 +37,7 @@ const QuickRateEditorScreen = ({route}) => {
         <StackHeader
           title={rateId ? 'Edit job type' : 'New job type'}
           subtitle="Quick Bid rates"
-          menuItems={menuItems}
+          menuItems={rate && [deleteMenuItem]}
         />
       }
       footer={<SubmitButton form={form} onSubmit={submitRate} />}>

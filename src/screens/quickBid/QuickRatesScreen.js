@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Zap from 'lucide-react-native/icons/zap';
 import {Button, ListCard, StateMessage} from '~components/Common';
 import {Footer, Screen, StackHeader} from '~components/Layout';
-import useQuickRates from '~hooks/useQuickRates';
+import useQuickRates from '~hooks/settings/useQuickRates';
 import QuickRateRow from './QuickRateRow';
 
 const QuickRatesScreen = ({navigation}) => {

@@ -132,8 +132,8 @@ describe('Quick Bid rates', () => {
 
   const deleteRate = async () => {
     await pressButton('More actions');
-    await pressButton('Delete job type');
     await pressButton('Delete');
+    await pressButton('Delete job type');
   };
 
   const returnToQuickBid = async () => {

@@ -3,7 +3,7 @@ import FilePlus from 'lucide-react-native/icons/file-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import {Button, StateMessage} from '~components/Common';
 import {Screen} from '~components/Layout';
-import useEntitlementGate from '~hooks/useEntitlementGate';
+import useEntitlementGate from '~hooks/subscription/useEntitlementGate';
 import QuoteHeader from './QuoteHeader';
 
 const EmptyQuote = ({bid}) => {

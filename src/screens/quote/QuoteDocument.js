@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Divider, ThemedText} from '~components/Common';
 import {ThemeContext} from '~providers/contexts';
-import {lightColors, spacing, themes} from '~theme';
+import {lightPalette, spacing, themes} from '~theme';
 import Letterhead from './Letterhead';
 import QuoteHeading from './QuoteHeading';
 import QuoteOverview from './QuoteOverview';
@@ -39,10 +39,10 @@ const QuoteDocument = ({ref, quote, onLogoLoadEnd}) => (
 
 // The frame rounds the corners, so that the captured page is opaque to its edges.
 const styles = StyleSheet.create({
-  frame: {borderRadius: 6, boxShadow: `0 0 0 1px ${lightColors.border}`, overflow: 'hidden'},
+  frame: {borderRadius: 6, boxShadow: `0 0 0 1px ${lightPalette.border}`, overflow: 'hidden'},
   page: {
-    backgroundColor: lightColors.surface,
-    borderTopColor: lightColors.primary,
+    backgroundColor: lightPalette.surface,
+    borderTopColor: lightPalette.primary,
     borderTopWidth: 5,
     gap: spacing.md,
     padding: spacing.lg,

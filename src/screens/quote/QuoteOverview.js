@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {ThemedText} from '~components/Common';
-import {fonts, lightColors, radii, spacing} from '~theme';
+import {fonts, lightPalette, radii, spacing} from '~theme';
 import QuoteLine from './QuoteLine';
 
 const QuoteOverview = ({quote: {title, total, date, parties}}) => (
@@ -22,7 +22,7 @@ const QuoteOverview = ({quote: {title, total, date, parties}}) => (
 
 const styles = StyleSheet.create({
   panel: {
-    backgroundColor: lightColors.surfaceMuted,
+    backgroundColor: lightPalette.surfaceMuted,
     borderRadius: radii.input,
     gap: spacing.sm,
     padding: spacing.md,

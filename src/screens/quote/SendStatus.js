@@ -1,6 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {Notice, ThemedText} from '~components/Common';
 import UnconfirmedSendNotice from '~components/UnconfirmedSendNotice';
+import useAnnouncement from '~hooks/ui/useAnnouncement';
+
+const PENDING_TEXT = 'Getting your quote ready…';
 
 const FAILURE_TITLES = {
   email: "Couldn't email the quote",
@@ -10,10 +13,12 @@ const FAILURE_TITLES = {
 };
 
 const SendStatus = ({bid, pendingChannel, failedChannel, onDismissFailure}) => {
+  useAnnouncement(pendingChannel && PENDING_TEXT);
+
   if (pendingChannel) {
     return (
-      <ThemedText aria-live="polite" variant="caption" color="textSecondary" align="center">
-        Getting your quote ready…
+      <ThemedText variant="caption" color="textSecondary" align="center">
+        {PENDING_TEXT}
       </ThemedText>
     );
   }

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {ThemedText} from '~components/Common';
-import {lightColors, spacing} from '~theme';
+import {lightPalette, spacing} from '~theme';
 
 const SignatureLine = ({labels}) => (
   <View style={styles.row}>
@@ -16,7 +16,7 @@ const SignatureLine = ({labels}) => (
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.lg, marginTop: 36},
-  field: {borderTopColor: lightColors.primary, borderTopWidth: 1, paddingTop: spacing.xs},
+  field: {borderTopColor: lightPalette.primary, borderTopWidth: 1, paddingTop: spacing.xs},
   name: {flex: 2},
   date: {flex: 1},
 });

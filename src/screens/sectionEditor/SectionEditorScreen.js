@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {v4 as createId} from 'uuid';
 import {createSectionDefaults} from '~domain/sections';
-import useBid from '~hooks/useBid';
-import useSettings from '~hooks/useSettings';
+import useBid from '~hooks/bids/useBid';
+import useSettings from '~hooks/settings/useSettings';
 import SectionForm from './SectionForm';
 
 const createNewSection = (footingLengthFt, settings) =>

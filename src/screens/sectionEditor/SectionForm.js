@@ -1,16 +1,16 @@
 import {useMemo} from 'react';
 import {SegmentedControl} from '~components/Common';
 import {FormScreen, TextField} from '~components/Form';
-import useScreenForm from '~hooks/useScreenForm';
-import useSettings from '~hooks/useSettings';
+import useScreenForm from '~hooks/forms/useScreenForm';
+import useSettings from '~hooks/settings/useSettings';
 import FlatworkFields from './fields/FlatworkFields';
 import FootingFields from './fields/FootingFields';
 import StepsFields from './fields/StepsFields';
 import TemplateChips from './fields/TemplateChips';
 import WallFields from './fields/WallFields';
 import {createSectionFormSchema, getSectionInputs} from './form/sectionForm';
-import SectionFooter from './SectionFooter';
-import SectionHeader from './SectionHeader';
+import SectionEditorFooter from './SectionEditorFooter';
+import SectionEditorHeader from './SectionEditorHeader';
 import useSectionActions from './useSectionActions';
 
 const KIND_OPTIONS = [
@@ -37,14 +37,14 @@ const SectionForm = ({bid, initialSection, isNew}) => {
   return (
     <FormScreen
       header={
-        <SectionHeader
+        <SectionEditorHeader
           bid={bid}
           form={form}
           onDuplicate={actions.duplicateSection}
           onDelete={isNew ? null : () => actions.deleteSection(initialSection)}
         />
       }
-      footer={<SectionFooter bidId={bid.id} form={form} onSave={actions.saveSection} />}>
+      footer={<SectionEditorFooter bidId={bid.id} form={form} onSave={actions.saveSection} />}>
       <SegmentedControl
         label="Kind of section"
         options={KIND_OPTIONS}

@@ -4,7 +4,7 @@ import SectionThumbnail from '~components/SectionThumbnail';
 import {buildSection} from '~test/builders';
 import {fillFields, getSaveButton, openNewSection, openSlab} from '~test/sectionActions';
 import {fillField, pressButton, pressControl} from '~test/userActions';
-import SectionFooter from './SectionFooter';
+import SectionEditorFooter from './SectionEditorFooter';
 
 const OVERALL_SIDES = {'Overall length, feet': '44', 'Overall width, feet': '28'};
 
@@ -194,6 +194,6 @@ test('repeats the drawing in the footer while the keyboard is open', async () =>
 
   await fillField('Width, feet', '12');
 
-  const thumbnail = screen.root.findByType(SectionFooter).findByType(SectionThumbnail.type);
+  const thumbnail = screen.root.findByType(SectionEditorFooter).findByType(SectionThumbnail.type);
   expect(thumbnail.props.section.widthFt).toBe(12);
 });

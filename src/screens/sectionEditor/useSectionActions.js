@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {v4 as createId} from 'uuid';
-import {removeById, upsertById} from '~domain/lists';
+import {removeById, upsertById} from '~domain/collections';
 import {MAX_SECTION_COUNT} from '~domain/schemas/bid';
-import {copySection, getSectionTitle} from '~domain/sections';
-import useBidActions from '~hooks/useBidActions';
-import useConfirmation from '~hooks/useConfirmation';
-import useEntitlementGate from '~hooks/useEntitlementGate';
-import useToast from '~hooks/useToast';
+import {copySection} from '~domain/sections';
+import useBidActions from '~hooks/bids/useBidActions';
+import useEntitlementGate from '~hooks/subscription/useEntitlementGate';
+import useToast from '~hooks/ui/useToast';
 
 const SECTION_LIMIT_MESSAGE = `A bid holds up to ${MAX_SECTION_COUNT} sections. Delete one, or put the rest on another bid.`;
 
@@ -14,7 +13,6 @@ const SECTION_LIMIT_MESSAGE = `A bid holds up to ${MAX_SECTION_COUNT} sections. 
 const useSectionActions = (bid, form) => {
   const navigation = useNavigation();
   const {saveScope} = useBidActions(bid.id);
-  const askConfirmation = useConfirmation();
   const showToast = useToast();
   const withEntitlement = useEntitlementGate();
 
@@ -58,17 +56,7 @@ const useSectionActions = (bid, form) => {
     ),
   );
 
-  const deleteSection = async section => {
-    const isConfirmed = await askConfirmation({
-      title: 'Delete this section?',
-      message: `“${getSectionTitle(section)}” comes off the bid and its material list.`,
-      confirmLabel: 'Delete section',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await saveAndClose(removeById(bid.sections, section.id));
-    }
-  };
+  const deleteSection = section => saveAndClose(removeById(bid.sections, section.id));
 
   return {
     saveSection: withEntitlement(saveSection),

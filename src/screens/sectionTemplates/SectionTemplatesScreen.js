@@ -1,11 +1,11 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import {Button, Icon, ListCard, ListRow, StateMessage, ThemedText} from '~components/Common';
 import {Screen, StackHeader} from '~components/Layout';
-import useMenu from '~hooks/useMenu';
-import useSectionTemplates from '~hooks/useSectionTemplates';
+import useSectionTemplates from '~hooks/settings/useSectionTemplates';
+import useDeleteMenuItem from '~hooks/ui/useDeleteMenuItem';
+import useMenu from '~hooks/ui/useMenu';
 import {summarizeTemplate} from './summarizeTemplate';
 
 const ADD_TEMPLATE_HINT =
@@ -14,18 +14,18 @@ const ADD_TEMPLATE_HINT =
 const SectionTemplatesScreen = () => {
   const {templates, renameTemplate, deleteTemplate, restoreDefaultTemplates} =
     useSectionTemplates();
+  const createDeleteMenuItem = useDeleteMenuItem();
   const showMenu = useMenu();
   const header = <StackHeader title="Section templates" subtitle="Start a section in one tap" />;
 
   const showTemplateMenu = template =>
     showMenu(template.name, [
       {label: 'Rename', icon: Pencil, onSelect: () => renameTemplate(template)},
-      {
-        label: 'Delete',
-        icon: Trash2,
-        isDestructive: true,
-        onSelect: () => deleteTemplate(template),
-      },
+      createDeleteMenuItem({
+        noun: 'template',
+        message: `Sections that you started from “${template.name}” stay as they are.`,
+        onDelete: () => deleteTemplate(template),
+      }),
     ]);
 
   if (templates.length === 0) {

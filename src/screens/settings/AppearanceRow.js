@@ -2,8 +2,8 @@ import Moon from 'lucide-react-native/icons/moon';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Sun from 'lucide-react-native/icons/sun';
 import {ListRow} from '~components/Common';
-import useMenu from '~hooks/useMenu';
-import useSettings from '~hooks/useSettings';
+import useSettings from '~hooks/settings/useSettings';
+import useMenu from '~hooks/ui/useMenu';
 
 const APPEARANCES = {
   system: {label: 'Match my phone', icon: Smartphone},

@@ -1,11 +1,9 @@
-import * as v from 'valibot';
 import {NumberField} from '~components/Form';
 import {DEFAULT_RATES, TASKS} from '~domain/estimate';
-import {formatNumberInput} from '~domain/numbers';
-import {createNumberInputSchema} from '~domain/schemas/inputs';
-import {productionRateSchema, TASK_KEYS} from '~domain/schemas/rates';
-import useScreenForm from '~hooks/useScreenForm';
-import useSettings from '~hooks/useSettings';
+import {TASK_KEYS} from '~domain/schemas/rates';
+import useScreenForm from '~hooks/forms/useScreenForm';
+import useSettings from '~hooks/settings/useSettings';
+import {getProductionRateInputs, productionRatesFormSchema} from './productionRatesForm';
 import RatesFormScreen from './RatesFormScreen';
 
 const TASK_HINTS = {
@@ -14,16 +12,9 @@ const TASK_HINTS = {
   steps: 'Feet of riser: three steps 4 ft wide are 12 ft.',
 };
 
-const formSchema = v.object(
-  v.entriesFromList(TASK_KEYS, createNumberInputSchema(productionRateSchema)),
-);
-
-const getInputs = ({productionRates}) =>
-  Object.fromEntries(TASK_KEYS.map(task => [task, formatNumberInput(productionRates[task])]));
-
 const ProductionRatesScreen = () => {
   const {settings, saveSettings} = useSettings();
-  const form = useScreenForm(formSchema, getInputs(settings.rates));
+  const form = useScreenForm(productionRatesFormSchema, getProductionRateInputs(settings.rates));
 
   const saveRates = productionRates =>
     saveSettings({rates: {...settings.rates, productionRates}, hasReviewedProductionRates: true});
@@ -31,7 +22,7 @@ const ProductionRatesScreen = () => {
   const resetRates = () => {
     const {productionRates} = DEFAULT_RATES;
     saveSettings({rates: {...settings.rates, productionRates}, hasReviewedProductionRates: false});
-    form.resetInputs(getInputs(DEFAULT_RATES));
+    form.resetInputs(getProductionRateInputs(DEFAULT_RATES));
   };
 
   return (

@@ -2,9 +2,9 @@ import {Columns, GroupHeading} from '~components/Common';
 import {FormScreen, NOTE_INPUT_PROPS, NumberField, SubmitButton, TextField} from '~components/Form';
 import {StackHeader} from '~components/Layout';
 import RemindersOffNotice from '~components/RemindersOffNotice';
-import useScreenForm from '~hooks/useScreenForm';
-import useSettings from '~hooks/useSettings';
-import useToast from '~hooks/useToast';
+import useScreenForm from '~hooks/forms/useScreenForm';
+import useSettings from '~hooks/settings/useSettings';
+import useToast from '~hooks/ui/useToast';
 import {getQuoteSettingsInputs, quoteSettingsFormSchema} from './quoteSettingsForm';
 
 const QuoteSettingsScreen = () => {

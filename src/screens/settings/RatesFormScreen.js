@@ -3,8 +3,8 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {Notice} from '~components/Common';
 import {FormScreen, SubmitButton} from '~components/Form';
 import {StackHeader} from '~components/Layout';
-import useConfirmation from '~hooks/useConfirmation';
-import useToast from '~hooks/useToast';
+import useConfirmation from '~hooks/ui/useConfirmation';
+import useToast from '~hooks/ui/useToast';
 
 /** What Unit prices and Production rates share: Save, Reset and the notice on starting values. */
 const RatesFormScreen = ({form, title, subtitle, isReviewed, onSave, onReset, children}) => {

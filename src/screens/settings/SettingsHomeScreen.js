@@ -11,16 +11,16 @@ import {ListCard, ListRow, ThemedText} from '~components/Common';
 import CompanyLogo from '~components/CompanyLogo';
 import {Screen, TabHeader} from '~components/Layout';
 import {formatArea, formatCount, formatMoney, formatPercent} from '~domain/numbers';
-import useBackupSummary from '~hooks/useBackupSummary';
-import useCompany from '~hooks/useCompany';
+import useBackupSummary from '~hooks/backup/useBackupSummary';
+import useCompanyProfile from '~hooks/settings/useCompanyProfile';
+import useSettings from '~hooks/settings/useSettings';
+import useSubscription from '~hooks/subscription/useSubscription';
 import useServices from '~hooks/useServices';
-import useSettings from '~hooks/useSettings';
-import useSubscription from '~hooks/useSubscription';
 import AppearanceRow from './AppearanceRow';
 
 const SettingsHomeScreen = ({navigation: {navigate}}) => {
   const {appInfo} = useServices();
-  const {profile} = useCompany();
+  const {profile} = useCompanyProfile();
   const {settings} = useSettings();
   const subscription = useSubscription();
   const backupSummary = useBackupSummary();

@@ -1,6 +1,6 @@
 import {DEFAULT_RATES} from '~domain/estimate';
-import useScreenForm from '~hooks/useScreenForm';
-import useSettings from '~hooks/useSettings';
+import useScreenForm from '~hooks/forms/useScreenForm';
+import useSettings from '~hooks/settings/useSettings';
 import RatesFormScreen from './RatesFormScreen';
 import UnitPriceFields from './UnitPriceFields';
 import {getUnitPriceInputs, unitPricesFormSchema} from './unitPricesForm';

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {mapKeysToObject} from '~domain/collections';
 import {formatMoneyInput, formatNumberInput} from '~domain/numbers';
 import {createMoneyInputSchema, createNumberInputSchema} from '~domain/schemas/inputs';
 import {baseTonsPerYdSchema, shortLoadThresholdYdSchema} from '~domain/schemas/rates';
@@ -28,8 +29,7 @@ export const unitPricesFormSchema = v.object({
   baseTonsPerYd: createNumberInputSchema(baseTonsPerYdSchema),
 });
 
-const formatPrices = (prices, keys) =>
-  Object.fromEntries(keys.map(key => [key, formatMoneyInput(prices[key])]));
+const formatPrices = (prices, keys) => mapKeysToObject(keys, key => formatMoneyInput(prices[key]));
 
 export const getUnitPriceInputs = rates => ({
   ...formatPrices(rates, PRICE_KEYS),

@@ -2,8 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {useState} from 'react';
 import {Button, Notice} from '~components/Common';
 import {Footer} from '~components/Layout';
-import useConfirmation from '~hooks/useConfirmation';
-import useStorageStatus from '~hooks/useStorageStatus';
+import useStorageStatus from '~hooks/storage/useStorageStatus';
+import useConfirmation from '~hooks/ui/useConfirmation';
 
 const START_EMPTY_CONFIRMATION = {
   title: 'Start with no bids?',

@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {SafeAreaInsetsContext, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Notice} from '~components/Common';
 import {formatCount} from '~domain/numbers';
-import useStorageStatus from '~hooks/useStorageStatus';
-import useThemedStyles from '~hooks/useThemedStyles';
+import useStorageStatus from '~hooks/storage/useStorageStatus';
+import useThemedStyles from '~hooks/ui/useThemedStyles';
 import {spacing} from '~theme';
 
 /** Shows the most urgent storage problem above `children`, where it covers no control. */

@@ -14,7 +14,7 @@ const BenefitList = () => (
   <View style={styles.list}>
     {BENEFITS.map(benefit => (
       <View key={benefit} style={styles.row}>
-        <Icon icon={CircleCheck} color="joint" />
+        <Icon icon={CircleCheck} color="accentIcon" />
         <ThemedText style={styles.text}>{benefit}</ThemedText>
       </View>
     ))}

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Button} from '~components/Common';
-import useLinks from '~hooks/useLinks';
+import useLinks from '~hooks/ui/useLinks';
 import useServices from '~hooks/useServices';
 import {spacing} from '~theme';
 

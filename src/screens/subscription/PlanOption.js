@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {StyleSheet, View} from 'react-native';
 import {Badge, Icon, ThemedText, Touchable} from '~components/Common';
 import {formatMoney} from '~domain/numbers';
-import useThemedStyles from '~hooks/useThemedStyles';
+import useThemedStyles from '~hooks/ui/useThemedStyles';
 import {radii, spacing} from '~theme';
 
 const PlanOption = ({plan, savingPct, isSelected, onSelect}) => {

@@ -15,7 +15,7 @@ const PlanOptions = ({isLoading, errorCode, plans, selectedPlan, onSelect}) => {
         icon={WifiOff}
         tone="warning"
         title="You're offline"
-        message="The plans will load once you have a signal."
+        message="Try again when you have a signal."
       />
     );
   }

@@ -2,20 +2,20 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Lock from 'lucide-react-native/icons/lock';
 import {Button, Card, GroupHeading, StateMessage} from '~components/Common';
 import {Footer, Screen, StackHeader} from '~components/Layout';
-import {formatLongDate} from '~domain/dates';
-import usePurchase from '~hooks/usePurchase';
-import useSubscription from '~hooks/useSubscription';
-import useToast from '~hooks/useToast';
+import {formatFullDate} from '~domain/dates';
+import usePurchase from '~hooks/subscription/usePurchase';
+import useSubscription from '~hooks/subscription/useSubscription';
+import useToast from '~hooks/ui/useToast';
 import BenefitList from './BenefitList';
 import BillingLinks from './BillingLinks';
 import PurchaseNotice from './PurchaseNotice';
 
 const describeAccess = (status, {expiresAt}) => {
   if (status === 'trial') {
-    return `Your trial ends on ${formatLongDate(expiresAt)}. Your bids stay yours after that.`;
+    return `Your trial ends on ${formatFullDate(expiresAt)}. Your bids stay yours after that.`;
   }
   if (status === 'paid') {
-    const period = expiresAt ? `Paid through ${formatLongDate(expiresAt)}. ` : '';
+    const period = expiresAt ? `Paid through ${formatFullDate(expiresAt)}. ` : '';
     return `${period}Change or cancel it in your app store account.`;
   }
   return 'You can open, back up and restore your bids. A plan lets you create, edit and send.';

@@ -1,8 +1,8 @@
 import {createApiClient} from '~services/api/createApiClient';
-import {createCredentials} from './createCredentials';
 import {createNetwork} from './createNetwork';
 import {createPdf} from './createPdf';
 import {createStorage} from './createStorage';
+import {credentials} from './credentials';
 import {imagePicker} from './imagePicker';
 import {links} from './links';
 import {nativeTransport} from './nativeTransport';
@@ -17,9 +17,6 @@ import {viewCapture} from './viewCapture';
 /** Creates every service of a phone except `billing`, which the entry point chooses. */
 export const createDeviceServices = configOverrides => {
   const config = {...readConfig(), ...configOverrides};
-  // The adapters keep their flags apart from the user's data, which a restore replaces.
-  const adapterStorage = createStorage('adapters');
-  const credentials = createCredentials({storage: adapterStorage});
 
   return {
     api: createApiClient({baseUrl: config.apiUrl, credentials, transport: nativeTransport}),
@@ -29,7 +26,8 @@ export const createDeviceServices = configOverrides => {
     imagePicker,
     links,
     network: createNetwork(),
-    notifications: createNotifications({storage: adapterStorage}),
+    // Its flag stays apart from the user's data, which a restore replaces.
+    notifications: createNotifications({storage: createStorage('notifications')}),
     pdf: createPdf(),
     printing,
     sharing,

@@ -38,7 +38,7 @@ const sendEmail = ({recipient, subject, message, filePath}) =>
     {subject, message, ...buildPdfAttachment(filePath)},
   );
 
-const sendText = async ({recipient, message, imageUri}) => {
+const sendSms = async ({recipient, message, imageUri}) => {
   const content = {message, ...buildImageAttachment(imageUri)};
   // Without an SMS app, shareSingle rejects on iOS but reports success on Android.
   if (Platform.OS === 'android' && !(await Linking.canOpenURL('sms:'))) {
@@ -55,7 +55,7 @@ const shareFile = ({subject, message, filePath}) =>
 
 export const sharing = {
   sendEmail: withServiceError(sendEmail),
-  sendText: withServiceError(sendText),
+  sendSms: withServiceError(sendSms),
   shareFile: withServiceError(shareFile),
   shareText: withServiceError(openShareSheet),
 };

@@ -54,7 +54,7 @@ describe.each(['ios', 'android'])('on %s', platform => {
   });
 
   test('opens the message composer with the recipient and the image', async () => {
-    await sharing.sendText(TEXT);
+    await sharing.sendSms(TEXT);
 
     expect(Share.shareSingle).toHaveBeenCalledWith({
       social: 'sms',
@@ -109,7 +109,7 @@ describe('on iOS', () => {
     Share.shareSingle.mockRejectedValue(new Error('Sms services is not available.'));
     Share.open.mockResolvedValue({success: false, dismissedAction: true});
 
-    expect(await sharing.sendText(TEXT)).toEqual({isCancelled: true});
+    expect(await sharing.sendSms(TEXT)).toEqual({isCancelled: true});
   });
 });
 
@@ -125,7 +125,7 @@ describe('on Android', () => {
   test('opens the share sheet instead of the composer when there is no SMS app', async () => {
     Linking.canOpenURL.mockResolvedValue(false);
 
-    await sharing.sendText(TEXT);
+    await sharing.sendSms(TEXT);
 
     expect(Share.shareSingle).not.toHaveBeenCalled();
     expect(Share.open).toHaveBeenCalledWith({...EXPECTED_TEXT_CONTENT, failOnCancel: false});

@@ -1,8 +1,8 @@
-import {sumBy} from '../collections';
+import {sumBy} from '../../collections';
+import {calculateVolumeYd, convertInchesToFeet} from '../../numbers/units';
 import {getJointSpacingFt} from '../joints';
 import {estimateGridBarFt} from '../rebar';
 import {SHAPES} from '../shapes';
-import {calculateVolumeYd, convertInchesToFeet} from '../units';
 
 /** The price and the production rate of tear-out are for concrete of this thickness. */
 export const TEAR_OUT_RATE_THICKNESS_IN = 4;

@@ -1,4 +1,4 @@
-import {calculateVolumeYd, convertInchesToFeet} from '../units';
+import {calculateVolumeYd, convertInchesToFeet} from '../../numbers/units';
 
 export const measureFooting = ({lengthFt, widthIn, depthIn, rebar, formsFt}) => {
   const volumeYd = calculateVolumeYd(lengthFt * convertInchesToFeet(widthIn), depthIn);

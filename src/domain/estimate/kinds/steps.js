@@ -1,6 +1,6 @@
 // Steps are solid down to the foot of the lowest riser.
+import {calculateVolumeYd, convertInchesToFeet, INCHES_PER_FOOT} from '../../numbers/units';
 import {estimateGridBarFt} from '../rebar';
-import {calculateVolumeYd, convertInchesToFeet, INCHES_PER_FOOT} from '../units';
 
 export const measureStepsProfile = ({riserCount, riseIn, runIn, landingDepthFt}) => {
   const riseFt = convertInchesToFeet(riseIn);

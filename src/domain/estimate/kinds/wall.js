@@ -1,5 +1,5 @@
+import {calculateVolumeYd} from '../../numbers/units';
 import {countBars} from '../rebar';
-import {calculateVolumeYd} from '../units';
 
 const measureBarFt = ({lengthFt, heightFt, rebar}) => {
   const horizontalFt = countBars(heightFt, rebar.spacingIn) * lengthFt;

@@ -1,5 +1,5 @@
 import Svg, {Path, Text} from 'react-native-svg';
-import useTheme from '~hooks/useTheme';
+import useTheme from '~hooks/ui/useTheme';
 import {fonts} from '~theme';
 import {getStrokes} from './strokes';
 

@@ -2,8 +2,8 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Card, ThemedText} from '~components/Common';
 import {buildOutlineDrawing, buildSectionDrawing} from '~domain/drawing';
-import {formatList} from '~domain/numbers';
 import {describeSectionScope} from '~domain/sections';
+import {formatList} from '~domain/text';
 import {spacing} from '~theme';
 import {parseOutline} from '../form/sectionForm';
 import Drawing from './Drawing';
@@ -13,7 +13,7 @@ import {getMeasuringGuide} from './measuringGuides';
 const DRAWING_HEIGHT = 144;
 
 /** Shows as much as the inputs allow: the whole section, only its outline, or how to measure it. */
-const selectContent = ({inputs, output: section}) => {
+const getDrawingContent = ({inputs, output: section}) => {
   if (section) {
     return {
       label: `Drawing: ${describeSectionScope(section).dimensions}`,
@@ -38,7 +38,7 @@ const selectContent = ({inputs, output: section}) => {
 
 const DrawingCard = ({form}) => {
   const [width, setWidth] = useState(0);
-  const {label, tip, buildDrawing} = selectContent(form);
+  const {label, tip, buildDrawing} = getDrawingContent(form);
 
   return (
     <Card style={styles.card}>

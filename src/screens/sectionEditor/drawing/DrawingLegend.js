@@ -3,7 +3,7 @@ import Svg, {Path} from 'react-native-svg';
 import {ThemedText} from '~components/Common';
 import {calculateSectionQuantities} from '~domain/estimate';
 import {formatNumber} from '~domain/numbers';
-import useTheme from '~hooks/useTheme';
+import useTheme from '~hooks/ui/useTheme';
 import {spacing} from '~theme';
 import {getStrokes} from './strokes';
 

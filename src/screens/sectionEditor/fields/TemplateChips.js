@@ -2,7 +2,8 @@ import {useState} from 'react';
 import {get} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {ChipGroup, ThemedText} from '~components/Common';
-import useSettings from '~hooks/useSettings';
+import useSettings from '~hooks/settings/useSettings';
+import {spacing} from '~theme';
 import {applyTemplate} from '../form/sectionForm';
 
 const LABEL = 'Start from a template';
@@ -40,6 +41,6 @@ const TemplateChips = ({form}) => {
   );
 };
 
-const styles = StyleSheet.create({field: {gap: 6}});
+const styles = StyleSheet.create({field: {gap: spacing.inline}});
 
 export default TemplateChips;

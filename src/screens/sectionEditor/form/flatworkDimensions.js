@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {mapKeysToObject} from '~domain/collections';
 import {formatLengthInput, formatNumberInput, parseDegrees, parseFeet} from '~domain/numbers';
 import {createInputSchema, createLengthInputSchema, isBlankInput} from '~domain/schemas/inputs';
 import {
@@ -84,7 +85,7 @@ export const getDimensionInputs = section => {
     shape,
     curveMethod: sweepDeg === null ? 'centerline' : 'radii',
     assumedSides: isMeasured ? null : {lengthFt, widthFt},
-    ...Object.fromEntries(LENGTH_KEYS.map(key => [key, formatLengthInput(lengthsFt[key] ?? null)])),
+    ...mapKeysToObject(LENGTH_KEYS, key => formatLengthInput(lengthsFt[key] ?? null)),
     sweepDeg: formatNumberInput(sweepDeg),
     formsFt: formatNumberInput(section.formsFt),
   };

@@ -1,6 +1,8 @@
 // The inputs are {name, kind, flatwork, wall, footing, steps}. Each kind keeps its own inputs, and
 // only those of the chosen kind are parsed.
 import * as v from 'valibot';
+import {mapKeysToObject} from '~domain/collections';
+import {INPUT_PRECISION} from '~domain/numbers';
 import {createTextInputSchema} from '~domain/schemas/inputs';
 import {sectionSchema} from '~domain/schemas/section';
 import {shortTextSchema} from '~domain/schemas/values';
@@ -17,9 +19,6 @@ const FORMS_BY_KIND = {
   steps: stepsForm,
 };
 
-// A field shows six decimals of a stored number.
-const INPUT_PRECISION = 1e-6;
-
 const getKindInputs = section => {
   const {getDimensionInputs, getOptionInputs} = FORMS_BY_KIND[section.kind];
   return {...getDimensionInputs(section), ...getOptionInputs(section)};
@@ -28,11 +27,8 @@ const getKindInputs = section => {
 export const getSectionInputs = (section, settings) => ({
   name: section.name,
   kind: section.kind,
-  ...Object.fromEntries(
-    Object.keys(FORMS_BY_KIND).map(kind => [
-      kind,
-      getKindInputs(kind === section.kind ? section : createSectionDefaults(kind, settings)),
-    ]),
+  ...mapKeysToObject(Object.keys(FORMS_BY_KIND), kind =>
+    getKindInputs(kind === section.kind ? section : createSectionDefaults(kind, settings)),
   ),
 });
 
@@ -76,14 +72,16 @@ export const createSectionFormSchema = initialSection =>
   );
 
 /** Returns a section of the typed dimensions and the default options, or null if one is invalid. */
-export const parseOutline = ({kind, [kind]: kindInputs}) => {
-  const {success, output} = v.safeParse(FORMS_BY_KIND[kind].dimensionsSchema, kindInputs);
+export const parseOutline = inputs => {
+  const {kind} = inputs;
+  const {success, output} = v.safeParse(FORMS_BY_KIND[kind].dimensionsSchema, inputs[kind]);
   return success ? {kind, ...DEFAULTS_BY_KIND[kind], ...output} : null;
 };
 
 /** Returns the typed options for a template, or null if one is invalid. It needs no dimensions. */
-export const parseTemplateOptions = ({kind, [kind]: kindInputs}) => {
-  const {success, output} = v.safeParse(FORMS_BY_KIND[kind].optionsSchema, kindInputs);
+export const parseTemplateOptions = inputs => {
+  const {kind} = inputs;
+  const {success, output} = v.safeParse(FORMS_BY_KIND[kind].optionsSchema, inputs[kind]);
   return success ? getTemplateOptions({kind, ...output}) : null;
 };
 

@@ -1,7 +1,7 @@
 import notifee, {AuthorizationStatus} from '@notifee/react-native';
 import {Linking, Platform} from 'react-native';
-import {createStoredFlag} from '../createStoredFlag';
 import {withServiceError} from '../withServiceError';
+import {createStoredFlag} from './createStoredFlag';
 import {ANDROID_CHANNEL} from './notificationContent';
 
 // Notifee's own method does nothing on iOS.

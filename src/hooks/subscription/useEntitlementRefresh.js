@@ -1,0 +1,6 @@
+import useForegroundDispatch from '~hooks/useForegroundDispatch';
+import {refreshEntitlement} from '~redux/reducers/entitlementSlice';
+
+const useEntitlementRefresh = () => useForegroundDispatch(refreshEntitlement);
+
+export default useEntitlementRefresh;
