@@ -16,13 +16,14 @@ const disableCaching = (_req, res, next) => {
   next();
 };
 
-export const createApp = ({db, mailer, config, logger}) => {
+/** `validatorOptions` go to express-openapi-validator: tests turn on response validation. */
+export const createApp = ({db, mailer, config, logger, validatorOptions}) => {
   const app = express();
   app.set('trust proxy', config.trustProxyHops);
   app.set('etag', false);
 
   app.use(createRequestLogger(logger), helmet(), disableCaching, compression());
-  app.use(createValidationRouter({db, config}));
+  app.use(createValidationRouter({db, validatorOptions}));
   app.use(createBackupsRouter({db}));
   app.use(createMediaRouter({db}));
   app.use(createAuthRouter({db, mailer, config}));

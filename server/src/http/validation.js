@@ -49,7 +49,7 @@ const correctValidatorError = (error, req, _res, next) => {
 };
 
 /** Authenticates, parses and validates each request, and sets `req.auth` on protected routes. */
-export const createValidationRouter = ({db, config}) => {
+export const createValidationRouter = ({db, validatorOptions}) => {
   const authenticateRequest = createAuthenticator(db);
   const router = Router();
   router.put('/media/logo', createUploadGuard(db, authenticateRequest, 'logo'));
@@ -58,7 +58,7 @@ export const createValidationRouter = ({db, config}) => {
   router.post(['/auth/code', '/auth/verify'], createJsonParser(MAX_JSON_BYTES));
   router.use(
     OpenApiValidator.middleware({
-      ...config.validatorOptions,
+      ...validatorOptions,
       apiSpec: CONTRACT_PATH,
       validateSecurity: {handlers: {bearerAuth: createSecurityHandler(authenticateRequest)}},
       fileUploader: {limits: {fileSize: MAX_LOGO_BYTES, files: 1, fields: 0}},

@@ -15,11 +15,17 @@ import {startSmtpServer} from './smtpServer.js';
 const VALIDATOR_OPTIONS = {validateResponses: true, validateApiSpec: false};
 
 const startApp = async (variables, smtpServer) => {
-  const config = {...parseConfig(variables), validatorOptions: VALIDATOR_OPTIONS};
+  const config = parseConfig(variables);
   const logLines = [];
   const logger = createLogger({write: line => logLines.push(line)});
   const db = createDatabase(config.databaseUrl, logger);
-  const app = createApp({db, mailer: createMailer(config), config, logger});
+  const app = createApp({
+    db,
+    mailer: createMailer(config),
+    config,
+    logger,
+    validatorOptions: VALIDATOR_OPTIONS,
+  });
   const server = app.listen(0, '127.0.0.1');
   await once(server, 'listening');
 
