@@ -4,7 +4,7 @@ const {existsSync, readFileSync} = require('node:fs');
 const path = require('node:path');
 const {parseEnv} = require('node:util');
 
-const URL_NAMES = ['API_URL', 'TERMS_URL', 'PRIVACY_URL'];
+const URL_NAMES = ['API_URL', 'TERMS_URL', 'PRIVACY_URL', 'UPDATE_URL'];
 const EXAMPLE_HOST_PATTERN = /(^|\.)example\.com$/;
 
 const isReleaseUrl = value => {

@@ -17,6 +17,7 @@ const FAKE_CONFIG = {
   apiUrl: 'https://api.bullfloat.invalid',
   termsUrl: 'https://bullfloat.invalid/terms',
   privacyUrl: 'https://bullfloat.invalid/privacy',
+  updateUrl: 'https://bullfloat.invalid/download',
 };
 
 /**

@@ -1,6 +1,7 @@
 import {useCallback, useEffect, useState} from 'react';
-import {AccessibilityInfo} from 'react-native';
 import Toast from '~components/Common/Toast';
+import useStorageStatus from '~hooks/storage/useStorageStatus';
+import useAnnouncement from '~hooks/ui/useAnnouncement';
 import {ToastContext} from './contexts';
 
 const DURATIONS_MS = {success: 2500, error: 5000};
@@ -8,10 +9,12 @@ const DURATIONS_MS = {success: 2500, error: 5000};
 const ToastProvider = ({children}) => {
   const [toast, setToast] = useState(null);
 
-  const showToast = useCallback((message, tone = 'success') => {
-    AccessibilityInfo.announceForAccessibility(message);
-    setToast({message, tone});
-  }, []);
+  const {hasWriteError} = useStorageStatus();
+  // "Saved" would cover and contradict the notice that changes are not saved yet.
+  const isVisible = toast !== null && !(hasWriteError && toast.tone === 'success');
+  useAnnouncement(isVisible && toast.message);
+
+  const showToast = useCallback((message, tone = 'success') => setToast({message, tone}), []);
 
   useEffect(() => {
     if (toast) {
@@ -23,7 +26,7 @@ const ToastProvider = ({children}) => {
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && <Toast message={toast.message} tone={toast.tone} />}
+      {isVisible && <Toast message={toast.message} tone={toast.tone} />}
     </ToastContext>
   );
 };

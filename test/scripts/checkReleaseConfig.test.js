@@ -4,7 +4,8 @@ import {tmpdir} from 'node:os';
 import path from 'node:path';
 
 const SCRIPT_PATH = require.resolve('../../scripts/checkReleaseConfig');
-const PAGE_LINES = 'TERMS_URL=https://crew.test/terms\nPRIVACY_URL="https://crew.test/privacy"\n';
+const PAGE_LINES =
+  'TERMS_URL=https://crew.test/terms\nPRIVACY_URL="https://crew.test/privacy"\nUPDATE_URL=https://crew.test/app\n';
 
 let directory;
 
@@ -25,7 +26,7 @@ const writeEnvFile = text => {
 const runScript = envPath =>
   spawnSync(process.execPath, [SCRIPT_PATH], {env: {ENVFILE: envPath}, encoding: 'utf8'});
 
-test('accepts three https URLs', () => {
+test('accepts https URLs', () => {
   const envPath = writeEnvFile(`API_URL=https://api.crew.test\n${PAGE_LINES}`);
 
   expect(runScript(envPath)).toMatchObject({status: 0, stderr: ''});
@@ -43,6 +44,6 @@ test.each(['', 'api.crew.test', 'http://api.crew.test'])('rejects API_URL=%s', a
 test.each(['.env.example', '.env.missing'])('rejects every value of %s', envPath => {
   expect(runScript(envPath)).toMatchObject({
     status: 1,
-    stderr: expect.stringContaining('Set API_URL, TERMS_URL, PRIVACY_URL in'),
+    stderr: expect.stringContaining('Set API_URL, TERMS_URL, PRIVACY_URL, UPDATE_URL in'),
   });
 });

@@ -28,14 +28,20 @@ const Button = ({
 }) => {
   const {colors} = useTheme();
   const styles = useThemedStyles(createStyles);
-  const color = LABEL_COLORS[variant];
+  const isDimmed = isDisabled && !isBusy;
+  const color = isDimmed ? 'textSecondary' : LABEL_COLORS[variant];
 
   return (
     <Touchable
       label={label}
       aria-busy={isBusy}
       isDisabled={Boolean(isDisabled || isBusy || isPressIgnored)}
-      style={[styles.button, styles[variant], isDisabled && !isBusy && styles.disabled, style]}
+      style={[
+        styles.button,
+        styles[variant],
+        isDimmed && variant !== 'link' && styles.disabled,
+        style,
+      ]}
       {...props}>
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!isBusy && icon && <Icon icon={icon} color={color} />}
@@ -68,7 +74,7 @@ const createStyles = colors =>
     outline: {backgroundColor: colors.surface, borderColor: colors.inputBorder, borderWidth: 1},
     surface: {backgroundColor: colors.surface, minHeight: sizes.touchTarget},
     link: {minHeight: sizes.touchTarget, paddingHorizontal: 0},
-    disabled: {opacity: 0.45},
+    disabled: {backgroundColor: colors.border, borderColor: colors.border},
     label: {flexShrink: 1},
   });
 

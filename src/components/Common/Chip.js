@@ -8,7 +8,8 @@ import Touchable from './Touchable';
 /** With `role` 'radio' or 'checkbox', pass `isSelected`. Without either, it is a small button. */
 const Chip = ({label, icon, isSelected, style, ...props}) => {
   const styles = useThemedStyles(createStyles);
-  const color = isSelected ? 'onPrimary' : 'textSecondary';
+  const unselectedColor = props.role ? 'textSecondary' : 'text';
+  const color = isSelected ? 'onPrimary' : unselectedColor;
 
   return (
     <Touchable

@@ -1,19 +1,32 @@
-import {useRef, useState} from 'react';
+import {useRef} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {sizes, spacing} from '~theme';
 import Chip from './Chip';
 
 /** A choice of one among `options`, each {value, label, icon?}. */
 const ChipGroup = ({label, options, value, onChange}) => {
   const rowRef = useRef(null);
-  const [initialValue] = useState(value);
+  const offsetsByValue = useRef({});
+  const isMotionReduced = useReducedMotion();
 
-  // A chip that is selected from the start may lie beyond the edge of the screen.
-  const scrollToChip = event =>
-    rowRef.current?.scrollTo({
-      x: Math.max(0, event.nativeEvent.layout.x - sizes.touchTarget),
-      animated: false,
-    });
+  // The selected chip may lie beyond the edge of the screen, wholly or in part.
+  const scrollToOption = (option, animated) => {
+    const x = Math.max(0, offsetsByValue.current[option.value] - sizes.touchTarget);
+    rowRef.current?.scrollTo({x, animated});
+  };
+
+  const selectOption = option => {
+    onChange(option.value);
+    scrollToOption(option, !isMotionReduced);
+  };
+
+  const recordOffset = (option, x) => {
+    offsetsByValue.current[option.value] = x;
+    if (option.value === value) {
+      scrollToOption(option, false);
+    }
+  };
 
   return (
     <ScrollView
@@ -32,8 +45,8 @@ const ChipGroup = ({label, options, value, onChange}) => {
           label={option.label}
           icon={option.icon}
           isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-          onLayout={option.value === initialValue ? scrollToChip : undefined}
+          onPress={() => selectOption(option)}
+          onLayout={event => recordOffset(option, event.nativeEvent.layout.x)}
           style={styles.chip}
         />
       ))}

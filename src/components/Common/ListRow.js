@@ -13,11 +13,14 @@ const ListRow = ({title, subtitle, label, trailing = CHEVRON, isDisabled, onPres
     label={label ?? [title, subtitle].filter(Boolean).join(', ')}
     isDisabled={isDisabled}
     onPress={onPress}
-    style={styles.row}>
+    style={[styles.row, isDisabled && styles.disabledRow]}>
     <RowContent title={title} subtitle={subtitle} trailing={trailing} {...content} />
   </Touchable>
 );
 
-const styles = StyleSheet.create({row: {justifyContent: 'center', paddingVertical: spacing.md}});
+const styles = StyleSheet.create({
+  row: {justifyContent: 'center', paddingVertical: spacing.md},
+  disabledRow: {opacity: 0.45},
+});
 
 export default ListRow;

@@ -26,7 +26,7 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   text: {alignSelf: 'stretch'},
-  actions: {gap: spacing.sm, marginTop: spacing.md, minWidth: 200},
+  actions: {gap: spacing.sm, marginTop: spacing.md, maxWidth: 260, width: '100%'},
 });
 
 export default StateMessage;

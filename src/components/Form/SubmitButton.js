@@ -9,7 +9,7 @@ const describeInvalidFields = ({errors, inputs, labels}) => {
   const invalidNames = Object.keys(errors).filter(name => labels[name]);
   const filledNames = invalidNames.filter(name => !isBlankInput(get(inputs, name)));
   if (filledNames.length > 0) {
-    return `Check ${formatLabels(filledNames)}`;
+    return `Needs fixing: ${formatLabels(filledNames)}`;
   }
   return invalidNames.length > 0 ? `Still needed: ${formatLabels(invalidNames)}` : null;
 };

@@ -11,7 +11,7 @@ export const BID_STATUS_LABELS = {
 
 export const formatBidSubtitle = ({number, customer}) => `#${number} · ${customer.name}`;
 
-/** "Started today", "Sent 8 days ago" or "Decided yesterday" */
+/** "Started today", "Sent 8 days ago" or "Awarded yesterday" */
 export const describeBidAge = (bid, now) => {
   if (bid.status === 'draft') {
     return `Started ${formatAge(bid.createdAt, now)}`;
@@ -19,7 +19,7 @@ export const describeBidAge = (bid, now) => {
   if (bid.status === 'active') {
     return `Sent ${formatAge(bid.sentAt, now)}`;
   }
-  return `Decided ${formatAge(bid.decidedAt, now)}`;
+  return `${BID_STATUS_LABELS[bid.status]} ${formatAge(bid.decidedAt, now)}`;
 };
 
 export const getListSubtitle = ({countByStatus, activeTotalCents}, entitlement, now) => {

@@ -11,7 +11,7 @@ const DATES = {
 test.each([
   ['draft', 'Started 10 days ago'],
   ['active', 'Sent 8 days ago'],
-  ['awarded', 'Decided yesterday'],
+  ['awarded', 'Awarded yesterday'],
 ])('the age of a bid with status %s is "%s"', (status, expectedAge) => {
   expect(describeBidAge({...DATES, status}, TEST_NOW)).toBe(expectedAge);
 });

@@ -79,7 +79,7 @@ const layOutVertical = (dimension, {width, height}, {frame, projectY}) => {
   if (!dimension.span) {
     return {center: [x, y], lines: []};
   }
-  if (fitsText(span, height)) {
+  if (fitsText(span, height + 2 * TICK_LENGTH_PX)) {
     return {center: [x, y], lines: buildDimensionLine(dimension, span, x, height)};
   }
   return {

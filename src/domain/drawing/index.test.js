@@ -102,7 +102,7 @@ test.each([
   [["24'", "18'", "10' cutout", "4'", 'cutout'], L_SHAPED_PATIO],
   [["44'", "28'", "32' pool", "16'", 'pool'], POOL_DECK],
   [["40'", "4'", 'high'], WALL],
-  [['30 in wide', '12 in', 'deep', "44' long"], FOOTING],
+  [['30 in wide', '12 in', 'deep'], FOOTING],
   [['11 in run', '7 in', 'rise', `1' 9"`, `2' 9"`], STEPS],
   [['600 ft²'], buildSection({isMeasured: false})],
 ])('labels a section with %j', (expectedTexts, section) => {

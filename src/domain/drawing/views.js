@@ -57,7 +57,7 @@ const buildWallElevation = ({lengthFt, heightFt, rebar}) => ({
   ],
 });
 
-const buildFootingCrossSection = ({lengthFt, widthIn, depthIn, rebar}) => {
+const buildFootingCrossSection = ({widthIn, depthIn, rebar}) => {
   const widthFt = convertInchesToFeet(widthIn);
   const depthFt = convertInchesToFeet(depthIn);
   const barCount = rebar.enabled ? rebar.barCount : 0;
@@ -71,7 +71,6 @@ const buildFootingCrossSection = ({lengthFt, widthIn, depthIn, rebar}) => {
     dimensions: [
       {side: 'top', text: formatInches(widthIn), caption: 'wide', span: [0, widthFt]},
       {side: 'right', text: formatInches(depthIn), caption: 'deep', span: [0, depthFt]},
-      {side: 'bottom', text: formatLength(lengthFt), caption: 'long'},
     ],
   };
 };

@@ -29,7 +29,6 @@ const useSectionTemplates = () => {
     const answer = await showSheet(TemplateNameSheet, {
       title: 'Save as template',
       message: "It keeps this section's options, but not its measurements.",
-      submitLabel: 'Save template',
       initialName,
       otherTemplates: [],
     });

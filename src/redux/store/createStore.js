@@ -4,9 +4,11 @@ import {replaceData} from '~redux/reducers/storageSlice';
 import {createPersistence} from './persistence/createPersistence';
 import rootReducer from './rootReducer';
 
-// These checks walk the state on every action, which is too slow for thousands of bids. The rest
-// of the state is small, and only a pause of the whole process would exceed the default warnAfter.
-const DEVELOPMENT_CHECK_OPTIONS = {ignoredPaths: ['bids', 'backup.lastBackup'], warnAfter: 1000};
+// These checks walk the state on every action, which is too slow for thousands of bids.
+const DEVELOPMENT_CHECK_OPTIONS = {
+  ignoredPaths: ['bids', 'backup.lastBackup'],
+  warnAfter: Infinity,
+};
 
 /** The store reads and writes no storage until `loadStoredData` is dispatched. */
 export const createStore = services => {

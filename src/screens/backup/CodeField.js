@@ -10,10 +10,13 @@ import {MAX_FONT_SCALE, radii, spacing, typography} from '~theme';
 
 const WRONG_CODE_MESSAGE = 'That code is wrong or has expired. Check it, or send a new one.';
 
-const CodeField = ({code, isWrong, autoFocus, onChange}) => {
+const CodeField = ({code, isWrong, isCodeSent, onChange}) => {
   const {colors, scheme} = useTheme();
   const styles = useThemedStyles(createStyles);
   const inputRef = useRef(null);
+  const hint = isCodeSent
+    ? "A code works for 10 minutes. If it doesn't arrive, check your spam folder."
+    : 'Tap Send a new code, then enter it here.';
   useAnnouncement(isWrong && WRONG_CODE_MESSAGE);
 
   // OtpInput keeps its own copy of the text and takes no value prop.
@@ -31,7 +34,7 @@ const CodeField = ({code, isWrong, autoFocus, onChange}) => {
       <OtpInput
         ref={inputRef}
         numberOfDigits={CODE_LENGTH}
-        autoFocus={autoFocus}
+        autoFocus={isCodeSent}
         hideStick
         focusColor={isWrong ? colors.error : colors.primary}
         textProps={{maxFontSizeMultiplier: MAX_FONT_SCALE}}
@@ -52,9 +55,7 @@ const CodeField = ({code, isWrong, autoFocus, onChange}) => {
         }}
       />
       <ThemedText variant="caption" color={isWrong ? 'error' : 'textSecondary'}>
-        {isWrong
-          ? WRONG_CODE_MESSAGE
-          : "A code works for 10 minutes. If it doesn't arrive, check your spam folder."}
+        {isWrong ? WRONG_CODE_MESSAGE : hint}
       </ThemedText>
     </>
   );

@@ -14,6 +14,7 @@ const CodeStep = ({signIn}) => {
   const {email, isCodeSent, pendingAction, error} = signIn;
   const [code, setCode] = useState('');
   const isCodeWrong = error?.code === 'invalid_code';
+  const isLocked = error?.code === 'email_locked';
 
   const changeCode = nextCode => {
     if (pendingAction) {
@@ -38,7 +39,7 @@ const CodeStep = ({signIn}) => {
         <Button
           label="Sign in"
           isBusy={pendingAction === 'verify'}
-          isDisabled={code.length < CODE_LENGTH || isCodeWrong}
+          isDisabled={code.length < CODE_LENGTH || isCodeWrong || isLocked}
           onPress={() => signIn.verifyCode(code)}
         />
       ) : (
@@ -64,7 +65,7 @@ const CodeStep = ({signIn}) => {
         key={isCodeSent}
         code={code}
         isWrong={isCodeWrong}
-        autoFocus={isCodeSent}
+        isCodeSent={isCodeSent}
         onChange={changeCode}
       />
       <View>

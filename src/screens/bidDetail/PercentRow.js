@@ -9,7 +9,7 @@ import {radii, sizes, spacing} from '~theme';
 import PercentSheet from './PercentSheet';
 
 /** A percentage of the bid and its amount. A tap edits it in a sheet that shows `message`. */
-const PercentRow = ({label, message, pct, cents, onChange}) => {
+const PercentRow = ({label, message, pct, cents, renderPreview, onChange}) => {
   const styles = useThemedStyles(createStyles);
   const showSheet = useSheet();
   const withEntitlement = useEntitlementGate();
@@ -21,6 +21,7 @@ const PercentRow = ({label, message, pct, cents, onChange}) => {
       message,
       label,
       pct,
+      renderPreview,
     });
     if (output && output.pct !== pct) {
       savePercent(output.pct);

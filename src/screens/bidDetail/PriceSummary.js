@@ -4,6 +4,7 @@ import MoneyRow from '~components/MoneyRow';
 import {calculateDepositCents} from '~domain/bids';
 import useBidActions from '~hooks/bids/useBidActions';
 import {spacing} from '~theme';
+import MarkupPreview from './MarkupPreview';
 import PercentRow from './PercentRow';
 import ProfitRow from './ProfitRow';
 
@@ -24,6 +25,7 @@ const PriceSummary = ({bid, totals}) => {
         }
         pct={bid.markupPct}
         cents={totals.markupCents}
+        renderPreview={markupPct => <MarkupPreview bidId={bid.id} markupPct={markupPct} />}
         onChange={setMarkup}
       />
       {totals.adjustmentCents !== 0 && (

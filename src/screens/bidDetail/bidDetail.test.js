@@ -188,6 +188,15 @@ describe('a price override', () => {
   });
 });
 
+test('shows the total of a markup before it is saved', async () => {
+  await renderBidDetail(buildBid());
+  await pressButton(/^Markup/);
+
+  await fillField('Markup', '100');
+
+  expect(screen.getByLabelText('Total, $5,067.82')).toBeOnTheScreen();
+});
+
 test('opens the dialer, messages, mail and the map for the customer', async () => {
   const {services} = await renderBidDetail(buildBid(SAMPLE_JOB));
 

@@ -6,7 +6,7 @@ import {formatMoney} from '~domain/numbers';
 import useSavedLineItems from '~hooks/settings/useSavedLineItems';
 
 const describeUnitCost = ({unitCostCents, unit}) =>
-  [formatMoney(unitCostCents), unit].filter(Boolean).join(' / ');
+  [formatMoney(unitCostCents), unit].filter(Boolean).join(unit === 'each' ? ' ' : ' per ');
 
 const SavedLineItemsScreen = ({navigation}) => {
   const {savedLineItems} = useSavedLineItems();

@@ -125,7 +125,7 @@ describe('Saved extras', () => {
 
     await pressButton('Save');
 
-    expect(getButton('Pump, $1,050.00 / day')).toBeOnTheScreen();
+    expect(getButton('Pump, $1,050.00 per day')).toBeOnTheScreen();
   });
 
   test('shows the empty state after the last one is deleted', async () => {

@@ -4,8 +4,12 @@ import {formatArea, formatMoney} from '~domain/numbers';
 import useAnnouncement from '~hooks/ui/useAnnouncement';
 import useIsKeyboardVisible from '~hooks/ui/useIsKeyboardVisible';
 
-const describePrice = ({areaSqft, pricePerSqftCents}, isTaxed) =>
-  `${formatArea(areaSqft)} at ${formatMoney(pricePerSqftCents)} per ft²${isTaxed ? ', before tax' : ''}`;
+const describePrice = ({areaSqft, pricePerSqftCents, isMinimumCharge}, isTaxed) => {
+  const basis = isMinimumCharge
+    ? `Minimum job charge for ${formatArea(areaSqft)}`
+    : `${formatArea(areaSqft)} at ${formatMoney(pricePerSqftCents)} per ft²`;
+  return isTaxed ? `${basis}, before tax` : basis;
+};
 
 const QuickBidHeader = ({price, isTaxed}) => {
   // A small phone needs the subtitle's line for the focused field.
@@ -27,11 +31,6 @@ const QuickBidHeader = ({price, isTaxed}) => {
         <ThemedText color="onHeaderSecondary">
           {price ? describePrice(price, isTaxed) : 'Enter the size and price'}
         </ThemedText>
-        {price?.isMinimumCharge && (
-          <ThemedText variant="strong" color="onHeader">
-            Minimum job charge applies
-          </ThemedText>
-        )}
       </HeaderPanel>
     </TabHeader>
   );

@@ -63,7 +63,7 @@ describe('the price', () => {
     await renderQuickBid({settings: {rates: {minimumJobCents: 450000}}});
 
     expect(screen.getByText('$4,500.00')).toBeOnTheScreen();
-    expect(screen.getByText('Minimum job charge applies')).toBeOnTheScreen();
+    expect(screen.getByText(/^Minimum job charge for/)).toBeOnTheScreen();
   });
 
   test('says that it is before tax', async () => {

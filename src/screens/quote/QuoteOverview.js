@@ -1,22 +1,26 @@
 import {StyleSheet, View} from 'react-native';
 import {ThemedText} from '~components/Common';
 import {fonts, lightPalette, radii, spacing} from '~theme';
-import QuoteLine from './QuoteLine';
 
 const QuoteOverview = ({quote: {title, total, date, parties}}) => (
   <View style={styles.panel}>
-    <View>
-      <QuoteLine label={title} value={`${total.label} ${total.amount}`} variant="strong" />
-      <ThemedText variant="caption">{date}</ThemedText>
-    </View>
-    {parties.map(({heading, name, detail}) => (
-      <View key={heading}>
-        <ThemedText variant="label" style={styles.name}>
-          {name}
-        </ThemedText>
-        {Boolean(detail) && <ThemedText variant="caption">{detail}</ThemedText>}
+    <View style={styles.row}>
+      <View>
+        <ThemedText variant="strong">{title}</ThemedText>
+        <ThemedText variant="caption">{date}</ThemedText>
       </View>
-    ))}
+      <ThemedText variant="strong">{`${total.label} ${total.amount}`}</ThemedText>
+    </View>
+    <View style={styles.row}>
+      {parties.map(({heading, name, detail}) => (
+        <View key={heading} style={styles.party}>
+          <ThemedText variant="label" style={styles.name}>
+            {name}
+          </ThemedText>
+          {Boolean(detail) && <ThemedText variant="caption">{detail}</ThemedText>}
+        </View>
+      ))}
+    </View>
   </View>
 );
 
@@ -27,6 +31,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.md,
   },
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, justifyContent: 'space-between'},
+  party: {maxWidth: '100%'},
   name: {fontFamily: fonts.semiBold},
 });
 

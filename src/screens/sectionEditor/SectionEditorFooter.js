@@ -5,6 +5,7 @@ import SectionThumbnail from '~components/SectionThumbnail';
 import {calculateTotals} from '~domain/estimate';
 import {formatHours, formatNumber} from '~domain/numbers';
 import useBid from '~hooks/bids/useBid';
+import useIsCompactScreen from '~hooks/ui/useIsCompactScreen';
 import useIsKeyboardVisible from '~hooks/ui/useIsKeyboardVisible';
 import {sizes, spacing} from '~theme';
 
@@ -15,24 +16,27 @@ const THUMBNAIL_WIDTH = 96;
 const SectionEditorFooter = ({bidId, form, onSave}) => {
   const {bid, bidSettings} = useBid(bidId);
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isCompact = useIsCompactScreen();
   const section = form.output;
   const totals = section && calculateTotals({...bid, sections: [section]}, bidSettings.rates);
 
   return (
     <>
-      <View style={styles.metrics}>
-        {form.inputs.kind === 'footing' ? (
-          <Metric value={section ? formatNumber(section.lengthFt) : NO_VALUE} label="ft long" />
-        ) : (
-          <Metric value={totals ? formatNumber(totals.areaSqft) : NO_VALUE} label="ft²" />
-        )}
-        <Metric value={totals ? formatNumber(totals.concreteYd) : NO_VALUE} label="yd³" />
-        <Metric
-          value={totals ? formatNumber(totals.rebarSticks) : NO_VALUE}
-          label={totals?.rebarSticks === 1 ? 'stick' : 'sticks'}
-        />
-        <Metric value={totals ? formatHours(totals.laborHours) : NO_VALUE} label="crew hours" />
-      </View>
+      {(section || !isCompact) && (
+        <View style={styles.metrics}>
+          {form.inputs.kind === 'footing' ? (
+            <Metric value={section ? formatNumber(section.lengthFt) : NO_VALUE} label="ft long" />
+          ) : (
+            <Metric value={totals ? formatNumber(totals.areaSqft) : NO_VALUE} label="ft²" />
+          )}
+          <Metric value={totals ? formatNumber(totals.concreteYd) : NO_VALUE} label="yd³" />
+          <Metric
+            value={totals ? formatNumber(totals.rebarSticks) : NO_VALUE}
+            label={totals?.rebarSticks === 1 ? 'stick' : 'sticks'}
+          />
+          <Metric value={totals ? formatHours(totals.laborHours) : NO_VALUE} label="crew hours" />
+        </View>
+      )}
       <View style={styles.actionRow}>
         {isKeyboardVisible && section && (
           <SectionThumbnail section={section} width={THUMBNAIL_WIDTH} height={sizes.control} />
@@ -52,6 +56,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     paddingHorizontal: spacing.xs,
+    rowGap: spacing.sm,
   },
   actionRow: {flexDirection: 'row', gap: spacing.md},
   action: {flex: 1, gap: spacing.xs},

@@ -9,7 +9,7 @@ const selectMenuItem = label => pressButtons('More actions', label);
 const saveAsTemplate = async name => {
   await selectMenuItem('Save as template');
   await fillField('Template name', name);
-  await pressButton('Save template');
+  await pressButton('Save');
 };
 
 const addFootingToNewWall = async () => {

@@ -55,7 +55,7 @@ describe('Unit prices', () => {
     await fillField('Ready-mix', '100001');
 
     expect(screen.getByText('Enter $0 to $100,000')).toBeOnTheScreen();
-    expect(screen.getByText('Check ready-mix')).toBeOnTheScreen();
+    expect(screen.getByText('Needs fixing: ready-mix')).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled();
   });
 

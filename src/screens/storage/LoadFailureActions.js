@@ -6,7 +6,7 @@ import useStorageStatus from '~hooks/storage/useStorageStatus';
 import useConfirmation from '~hooks/ui/useConfirmation';
 
 const START_EMPTY_CONFIRMATION = {
-  title: 'Start with no bids?',
+  title: 'Start empty, with no bids?',
   message:
     "Your bids and settings won't be erased from this phone, but Bullfloat will no longer show them. You can restore a backup on the next screen.",
   confirmLabel: 'Start with no bids',

@@ -31,7 +31,7 @@ const StorageNotices = ({children}) => {
               tone="warning"
               icon={TriangleAlert}
               title={`${formatCount(unreadableBidCount, 'bid')} didn't open`}
-              message="Nothing has been erased. A backup may have a good copy."
+              message="Nothing has been erased. Backup & Restore, in Settings, may have a good copy."
               onDismiss={dismissUnreadableBids}
             />
           )}

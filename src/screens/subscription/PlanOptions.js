@@ -4,11 +4,15 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {StyleSheet, View} from 'react-native';
 import {Spinner, StateMessage} from '~components/Common';
 import {calculateSavingPct} from '~domain/subscription/plans';
+import useIsCompactScreen from '~hooks/ui/useIsCompactScreen';
 import {spacing} from '~theme';
 import BenefitList from './BenefitList';
 import PlanOption from './PlanOption';
 
 const PlanOptions = ({isLoading, errorCode, plans, selectedPlan, onSelect}) => {
+  // On a compact screen the plans come first, or the benefits would push them out of sight.
+  const isCompact = useIsCompactScreen();
+
   if (errorCode === 'offline') {
     return (
       <StateMessage
@@ -41,7 +45,7 @@ const PlanOptions = ({isLoading, errorCode, plans, selectedPlan, onSelect}) => {
 
   return (
     <>
-      <BenefitList />
+      {!isCompact && <BenefitList />}
       {isLoading ? (
         <Spinner label="Loading plans" />
       ) : (
@@ -57,6 +61,7 @@ const PlanOptions = ({isLoading, errorCode, plans, selectedPlan, onSelect}) => {
           ))}
         </View>
       )}
+      {isCompact && <BenefitList />}
     </>
   );
 };

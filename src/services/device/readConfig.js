@@ -5,4 +5,5 @@ export const readConfig = () => ({
   apiUrl: Config.API_URL,
   termsUrl: Config.TERMS_URL,
   privacyUrl: Config.PRIVACY_URL,
+  updateUrl: Config.UPDATE_URL,
 });

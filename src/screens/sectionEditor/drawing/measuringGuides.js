@@ -16,12 +16,12 @@ const GUIDES = {
   },
   centerline: {
     dimensions: {shape: 'curved', lengthFt: 24, widthFt: 4, sweepDeg: null},
-    namesBySide: {top: 'Centerline'},
+    namesBySide: {top: 'Centerline', bottom: 'Width is edge to edge'},
     tip: 'Measure along the middle, then across',
   },
   radii: {
     dimensions: {shape: 'curved', innerRadiusFt: 12, outerRadiusFt: 18, sweepDeg: 90},
-    namesBySide: {top: 'Outer', bottom: 'Inner', right: 'Sweep'},
+    namesBySide: {top: 'Outer', bottom: 'Inner', right: '90° sweep'},
     tip: 'Sweep is the angle at the center',
   },
   l_shape: {

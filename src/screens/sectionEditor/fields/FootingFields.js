@@ -19,7 +19,7 @@ const FootingFields = ({form, nameFields}) => (
         label="Forms"
         unit="ft"
         placeholder="0"
-        hint="None against earth"
+        hint="Blank for a trench pour"
       />
       <NumberField form={form} name="footing.wastePct" label="Waste" unit="%" />
     </Columns>

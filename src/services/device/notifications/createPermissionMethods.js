@@ -1,7 +1,8 @@
 import notifee, {AuthorizationStatus} from '@notifee/react-native';
 import {Linking, Platform} from 'react-native';
 import {withServiceError} from '../withServiceError';
-import {createStoredFlag} from './createStoredFlag';
+
+const REQUESTED_KEY = 'hasRequestedPermission';
 import {ANDROID_CHANNEL} from './notificationContent';
 
 // Notifee's own method does nothing on iOS.
@@ -9,7 +10,7 @@ const openSettings = () =>
   Platform.OS === 'android' ? notifee.openNotificationSettings() : Linking.openSettings();
 
 export const createPermissionMethods = ({storage}) => {
-  const requestedFlag = createStoredFlag(storage, 'hasRequestedNotificationPermission');
+  const wasRequested = async () => Boolean((await storage.getMany([REQUESTED_KEY]))[REQUESTED_KEY]);
 
   const getPermission = async () => {
     const {authorizationStatus} = await notifee.getNotificationSettings();
@@ -18,7 +19,7 @@ export const createPermissionMethods = ({storage}) => {
     }
     if (authorizationStatus === AuthorizationStatus.DENIED) {
       // Android also reports DENIED before the user has been asked.
-      const hasRequested = Platform.OS === 'ios' || (await requestedFlag.isSet());
+      const hasRequested = Platform.OS === 'ios' || (await wasRequested());
       return hasRequested ? 'denied' : 'undetermined';
     }
     return (await notifee.isChannelBlocked(ANDROID_CHANNEL.id)) ? 'denied' : 'granted';
@@ -26,7 +27,7 @@ export const createPermissionMethods = ({storage}) => {
 
   const requestPermission = async () => {
     await notifee.requestPermission();
-    await requestedFlag.set();
+    await storage.setMany({[REQUESTED_KEY]: 'true'});
     return getPermission();
   };
 
