@@ -42,9 +42,10 @@ const buildPlan = section => {
     rebarGrid: createRebarGrid(section.rebar, section.rebar.spacingIn),
     meshGrid: section.hasMesh ? MESH_GRID : null,
     guides: shape.buildGuides?.(section) ?? [],
-    dimensions: !section.isMeasured
-      ? [{side: 'top', text: formatArea(shape.measureShape(section).areaSqft)}]
-      : shape.listDimensions(section),
+    dimensions:
+      section.isMeasured === false
+        ? [{side: 'top', text: formatArea(shape.measureShape(section).areaSqft)}]
+        : shape.listDimensions(section),
   };
 };
 

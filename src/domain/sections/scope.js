@@ -66,7 +66,7 @@ const listFlatworkDetails = section => [
 const describeFlatwork = section => {
   const thickness = `${formatInches(section.thicknessIn)} thick`;
   const details = listFlatworkDetails(section);
-  if (!section.isMeasured) {
+  if (section.isMeasured === false) {
     return {dimensions: formatScopeArea(section), details: joinSentences([thickness, ...details])};
   }
   const size = SHAPES[section.shape].describeSize(section);

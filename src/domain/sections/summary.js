@@ -11,7 +11,7 @@ const formatSectionArea = section => formatArea(calculateSectionQuantities(secti
 
 const SUMMARY_PARTS_BY_KIND = {
   flatwork: section => [
-    !section.isMeasured ? 'Not measured yet' : SHAPES[section.shape].describeSize(section),
+    section.isMeasured === false ? 'Not measured yet' : SHAPES[section.shape].describeSize(section),
     formatInches(section.thicknessIn),
     formatSectionArea(section),
   ],

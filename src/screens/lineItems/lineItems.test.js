@@ -106,7 +106,7 @@ describe('Saved extras', () => {
 
     await pressButton('Save');
 
-    expect(getButton('Dumpster, $450.00 / each')).toBeOnTheScreen();
+    expect(getButton('Dumpster, $450.00 each')).toBeOnTheScreen();
   });
 
   test('rejects a name that is taken', async () => {
