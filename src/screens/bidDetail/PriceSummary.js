@@ -21,7 +21,7 @@ const PriceSummary = ({bid, totals}) => {
         message={
           hasOverride
             ? 'A new markup replaces the price that you set.'
-            : 'Added to your cost. The customer never sees it.'
+            : "Added to your cost. It's not on the quote."
         }
         pct={bid.markupPct}
         cents={totals.markupCents}
