@@ -1,64 +1,16 @@
 import {subDays} from 'date-fns/subDays';
-import {
-  buildBid,
-  buildData,
-  buildLineItem,
-  buildProfile,
-  buildSection,
-  buildSentBid,
-} from '~test/builders';
+import {buildBid, buildData, buildLineItem, buildProfile, buildSentBid, TEST_NOW} from './builders';
+import {buildSlab, SAMPLE_JOB} from './sampleJob';
 import {SAMPLE_LOGO_URI} from './sampleLogo';
 
-const buildSlab = (name, overrides) =>
-  buildSection({id: name, name, wastePct: 10, baseDepthIn: 4, addOns: ['broom'], ...overrides});
-
-/** A driveway, a curved walk and a round patio: $16,663.90 with the default prices. */
-export const SAMPLE_JOB = {
-  number: 42,
-  jobName: 'Driveway, walk and patio',
-  customer: {
-    name: 'Alvarez',
-    phone: '(614) 555-0177',
-    email: 'alvarez@example.com',
-    siteAddress: '118 Birch Lane, Columbus, OH',
-  },
-  taxPct: 6.25,
-  lineItems: [buildLineItem()],
-  sections: [
-    buildSlab('Driveway', {
-      lengthFt: 40.5,
-      rebar: {enabled: true, barSize: '#4', spacingIn: 18},
-      tearOut: {enabled: true, thicknessIn: 4, areaSqft: null},
-    }),
-    buildSlab('Front walk', {
-      shape: 'curved',
-      innerRadiusFt: 14,
-      outerRadiusFt: 18,
-      sweepDeg: 90,
-      jointSpacingFt: 5,
-    }),
-    buildSlab('Fire pit patio', {
-      shape: 'circle',
-      diameterFt: 16,
-      rebar: {enabled: true, barSize: '#3', spacingIn: 18},
-      addOns: ['stamped', 'colored', 'sealer'],
-    }),
-  ],
-};
-
+// Each row is [customerName, jobName, status, ageDays, lengthFt, widthFt].
 const OTHER_JOBS = [
-  {
-    name: 'Maple Court HOA',
-    jobName: 'Sidewalk replacement',
-    status: 'draft',
-    ageDays: 0,
-    size: [140, 4],
-  },
-  {name: 'Okafor', jobName: 'Back patio', status: 'active', ageDays: 2, size: [28, 18]},
-  {name: 'Lindqvist', jobName: 'Garage slab', status: 'active', ageDays: 5, size: [30, 24]},
-  {name: 'Muñoz', jobName: 'Driveway', status: 'awarded', ageDays: 11, size: [62, 12]},
-  {name: 'Whitaker', jobName: 'Shed pad', status: 'lost', ageDays: 12, size: [12, 10]},
-  {name: 'Chen', jobName: 'RV pad', status: 'awarded', ageDays: 13, size: [40, 14]},
+  ['Maple Court HOA', 'Sidewalk replacement', 'draft', 0, 140, 4],
+  ['Okafor', 'Back patio', 'active', 2, 28, 18],
+  ['Lindqvist', 'Garage slab', 'active', 5, 30, 24],
+  ['Muñoz', 'Driveway', 'awarded', 11, 62, 12],
+  ['Whitaker', 'Shed pad', 'lost', 12, 12, 10],
+  ['Chen', 'RV pad', 'awarded', 13, 40, 14],
 ];
 
 const getPastTimestamp = (now, dayCount) => subDays(now, dayCount).toISOString();
@@ -69,17 +21,17 @@ const buildAgedBid = (fields, timestamp) =>
     : buildSentBid({...fields, createdAt: timestamp, updatedAt: timestamp, sentAt: timestamp});
 
 /** A company with a logo and seven bids of every status. SAMPLE_JOB is overdue. */
-export const buildSampleData = (now = new Date()) =>
+export const buildSampleData = (now = TEST_NOW) =>
   buildData({
     profile: buildProfile({logoLocalUri: SAMPLE_LOGO_URI}),
     settings: {hasReviewedPrices: true, hasReviewedProductionRates: true},
     bids: [
       buildAgedBid(SAMPLE_JOB, getPastTimestamp(now, 8)),
-      ...OTHER_JOBS.map(({name, jobName, status, ageDays, size: [lengthFt, widthFt]}) =>
+      ...OTHER_JOBS.map(([customerName, jobName, status, ageDays, lengthFt, widthFt]) =>
         buildAgedBid(
           {
             number: 50 - ageDays,
-            customer: {name},
+            customer: {name: customerName},
             jobName,
             status,
             sections: [buildSlab(jobName, {lengthFt, widthFt})],
@@ -90,8 +42,8 @@ export const buildSampleData = (now = new Date()) =>
     ],
   });
 
-/** Names of 60 characters and a total of $1,234,567.89, on one overdue bid. */
-export const buildLongTextData = (now = new Date()) =>
+/** Names of about 60 characters and a total of $1,234,567.89, on one overdue bid. */
+export const buildLongTextData = (now = TEST_NOW) =>
   buildData({
     profile: buildProfile({
       name: 'Keystone Flatwork, Foundations & Decorative Concrete of Ohio',

@@ -24,7 +24,7 @@ const startOptionalServer = async smtpUrl => {
     );
     return API_URL;
   } catch (error) {
-    return `not started: ${error.message}. Everything but Backup & Restore works.`;
+    return `not started. ${error.message}. Everything but Backup & Restore works.`;
   }
 };
 

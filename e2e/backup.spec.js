@@ -1,14 +1,14 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test} from '@playwright/test';
+import {buildBid, buildData, buildProfile, buildSentBid} from '~dev/builders';
 import {SAMPLE_IMAGE_URI} from '~dev/fakes/sampleImage';
-import {buildBid, buildData, buildProfile, buildSentBid} from '~test/builders';
 import {fillField, getVisibleText, openApp, openSetting, pressButton} from './support/app';
 
 const DATA = buildData({
   profile: buildProfile({logoLocalUri: SAMPLE_IMAGE_URI}),
   settings: {rates: {concretePerYdCents: 19500}},
   bids: [
-    buildSentBid({number: 1, sentAt: new Date().toISOString()}),
+    buildSentBid({number: 1}),
     buildBid({number: 2, customer: {name: 'Muñoz'}, notes: 'Dog in the yard 🐕'}),
   ],
 });
@@ -42,53 +42,54 @@ const readUserData = page =>
 
 test('a new phone gets everything that the old phone backed up', async ({page, browser}) => {
   const email = createEmail();
-  const newPhone = await browser.newPage();
+  const newPage = await browser.newPage();
 
   await test.step('back up the old phone', async () => {
     await openSignedIn(page, email);
     await pressButton(page, 'Back up now');
-    await expect(getVisibleText(page, 'Last backup today')).toBeVisible();
+    // The server dates a backup by the real clock.
+    await expect(getVisibleText(page, /^Last backup .*[AP]M$/)).toBeVisible();
   });
 
   await test.step('restore from Onboarding', async () => {
-    await openApp(newPhone);
-    await pressButton(newPhone, 'Restore from a backup');
-    await signIn(newPhone, email);
-    await pressButton(newPhone, /2 bids/);
-    await pressButton(newPhone, 'Restore');
-    await expect(getVisibleText(newPhone, 'Muñoz')).toBeVisible();
+    await openApp(newPage);
+    await pressButton(newPage, 'Restore from a backup');
+    await signIn(newPage, email);
+    await pressButton(newPage, /2 bids/);
+    await pressButton(newPage, 'Restore');
+    await expect(getVisibleText(newPage, 'Muñoz')).toBeVisible();
   });
 
   await test.step('the reminder is scheduled', () =>
     expect
-      .poll(() => newPhone.evaluate(() => window.preview.services.notifications.scheduled))
+      .poll(() => newPage.evaluate(() => window.preview.services.notifications.scheduled))
       .toMatchObject([{id: 'bid-1'}]));
 
   await test.step('the data is the same after a relaunch', async () => {
-    await newPhone.reload();
-    await getVisibleText(newPhone, 'Muñoz').waitFor();
-    expect(await readUserData(newPhone)).toEqual(DATA);
+    await newPage.reload();
+    await getVisibleText(newPage, 'Muñoz').waitFor();
+    expect(await readUserData(newPage)).toEqual(DATA);
   });
 
   await test.step('the quote has the logo and the same total', async () => {
-    await pressButton(newPhone, /^Alvarez/);
-    await pressButton(newPhone, 'Preview Quote');
-    await expect(newPhone.getByAltText('Company logo')).toHaveAttribute('src', SAMPLE_IMAGE_URI);
-    await expect(getVisibleText(newPhone, '$3,420.78')).toBeVisible();
+    await pressButton(newPage, /^Alvarez/);
+    await pressButton(newPage, 'Preview Quote');
+    await expect(newPage.getByAltText('Company logo')).toHaveAttribute('src', SAMPLE_IMAGE_URI);
+    await expect(getVisibleText(newPage, '$3,420.78')).toBeVisible();
   });
 
   await test.step('the next bid takes the next number', async () => {
-    await pressButton(newPhone, 'Back');
-    await pressButton(newPhone, 'Back');
-    await pressButton(newPhone, 'New Bid');
-    await pressButton(newPhone, 'Start free trial');
-    await pressButton(newPhone, 'New Bid');
-    await fillField(newPhone, 'Customer name', 'Chen');
-    await pressButton(newPhone, 'Save');
-    await expect(getVisibleText(newPhone, /^#3$/)).toBeVisible();
+    await pressButton(newPage, 'Back');
+    await pressButton(newPage, 'Back');
+    await pressButton(newPage, 'New Bid');
+    await pressButton(newPage, 'Start free trial');
+    await pressButton(newPage, 'New Bid');
+    await fillField(newPage, 'Customer name', 'Chen');
+    await pressButton(newPage, 'Save');
+    await expect(getVisibleText(newPage, /^#3$/)).toBeVisible();
   });
 
-  await newPhone.close();
+  await newPage.close();
 });
 
 test('a backup without a connection says so and changes no data', async ({page, context}) => {

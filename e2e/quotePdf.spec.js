@@ -1,8 +1,9 @@
 import {expect, test} from '@playwright/test';
 import {extractText} from 'unpdf';
-import {buildLongTextData, buildSampleData, SAMPLE_JOB} from '~dev/sampleData';
+import {buildBid, buildData, buildProfile, TEST_NOW} from '~dev/builders';
+import {buildLongTextData, buildSampleData} from '~dev/sampleData';
+import {SAMPLE_BID, SAMPLE_JOB} from '~dev/sampleJob';
 import {buildQuote, renderQuoteHtml} from '~domain/quote';
-import {buildBid, buildData, buildProfile, TEST_NOW} from '~test/builders';
 import {lightPalette} from '~theme';
 import {drawLogo, TALL_LOGO_SIZE, WIDE_LOGO_SIZE} from './support/drawLogo';
 
@@ -78,7 +79,7 @@ test('prints & and < as typed', async ({page}) => {
   expect(text).toMatch(/A & B <Builders>.*We seal cracks <1\/8"\./s);
 });
 
-test('keeps 60-character names inside the margins', async ({page}) => {
+test('keeps names of about 60 characters inside the margins', async ({page}) => {
   await printQuote(page, buildLongTextData(TEST_NOW));
 
   expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(PAGE_SIZE.width);
@@ -95,7 +96,7 @@ for (const size of [WIDE_LOGO_SIZE, TALL_LOGO_SIZE]) {
   test(`keeps the proportions of a ${size.width} × ${size.height} logo`, async ({page}) => {
     const profile = buildProfile({logoLocalUri: await drawLogo(page, size)});
 
-    await printQuote(page, buildData({profile, bids: [buildBid(SAMPLE_JOB)]}));
+    await printQuote(page, buildData({profile, bids: [SAMPLE_BID]}));
 
     const {width, height} = await page.locator('img').boundingBox();
     expect(width / height).toBeCloseTo(size.width / size.height, 1);

@@ -1,15 +1,14 @@
 import {act, render, screen} from '@testing-library/react-native';
 import {AppState, TextInput} from 'react-native';
 import App from '~App';
+import {buildData, buildEntitlement} from '~dev/builders';
 import {createFakeServices} from '~dev/fakes/createFakeServices';
 import {seedStore} from '~dev/seedStore';
 import {createStore} from '~redux/store';
-import {buildData, buildEntitlement, TEST_NOW} from './builders';
+import {installFakeClock} from './clock';
 
-// Sockets need the real nextTick and setImmediate, so that a test can call the fake server.
-beforeEach(() => {
-  jest.useFakeTimers({now: TEST_NOW, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']});
-});
+// Every test of a file that imports this module starts at TEST_NOW.
+beforeEach(installFakeClock);
 
 // React Native's mock of TextInput lacks this method.
 TextInput.prototype.setSelection = jest.fn();
@@ -34,13 +33,13 @@ const mountApp = async (services, store) => {
 };
 
 /** Launches the app on whatever `services.storage` holds: by default, a fresh install. */
-export const launchApp = (services = createFakeServices()) =>
+export const renderAppFromStorage = (services = createFakeServices()) =>
   mountApp(services, createStore(services));
 
 export const relaunchApp = async services => {
   await setAppState('background');
   screen.unmount();
-  return launchApp(services);
+  return renderAppFromStorage(services);
 };
 
 /** Launches the app of a subscriber who is past Onboarding. `data` is the argument of `buildData`. */

@@ -1,4 +1,7 @@
 import {format} from 'node:util';
+import fc from 'fast-check';
+
+fc.configureGlobal({seed: 20270302});
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

@@ -1,4 +1,4 @@
-import {setUpFakeServer} from '~test/backupPhones';
+import {setUpFakeServer} from '~test/fakeServer';
 
 const server = setUpFakeServer();
 

@@ -18,8 +18,6 @@ export const createFakeNotifications = () => {
 
   const notifications = {
     permission: 'undetermined',
-    /** What the user chooses in the system's permission dialog. */
-    permissionAnswer: 'granted',
     permissionRequestCount: 0,
     settingsOpenCount: 0,
     scheduled: [],
@@ -32,7 +30,7 @@ export const createFakeNotifications = () => {
     requestPermission: async () => {
       notifications.permissionRequestCount += 1;
       if (notifications.permission === 'undetermined') {
-        notifications.permission = notifications.permissionAnswer;
+        notifications.permission = 'granted';
       }
       return notifications.permission;
     },

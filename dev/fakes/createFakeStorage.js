@@ -4,6 +4,8 @@ const MAX_READABLE_ROW_BYTES = 2 * 1024 * 1024;
 const MAX_KEYS_PER_CALL = 999;
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
+export const WRITE_METHODS = ['setMany', 'removeMany'];
+
 const isTooLargeToRead = value =>
   value.length * MAX_UTF8_BYTES_PER_CODE_UNIT > MAX_READABLE_ROW_BYTES &&
   new TextEncoder().encode(value).length > MAX_READABLE_ROW_BYTES;

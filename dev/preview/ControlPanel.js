@@ -1,7 +1,7 @@
 import {useEffect, useReducer} from 'react';
 import {useWindowDimensions} from 'react-native';
+import {buildEntitlement} from '~dev/builders';
 import {buildLongTextData, buildSampleData} from '~dev/sampleData';
-import {buildEntitlement} from '~test/builders';
 import FakeSwitches from './FakeSwitches';
 import OutputLog from './OutputLog';
 
@@ -31,10 +31,10 @@ const ControlPanel = ({services, onSeedData}) => {
   return (
     <>
       <h2>Data</h2>
-      <button onClick={() => onSeedData(buildSampleData(), buildEntitlement())}>
+      <button onClick={() => onSeedData(buildSampleData(new Date()), buildEntitlement())}>
         Load samples
       </button>
-      <button onClick={() => onSeedData(buildLongTextData(), buildEntitlement())}>
+      <button onClick={() => onSeedData(buildLongTextData(new Date()), buildEntitlement())}>
         Load long text
       </button>
       <button onClick={eraseDevice}>Erase device</button>

@@ -8,11 +8,11 @@ const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 /** Creates and migrates the database, then spawns the backup server and resolves to its process. */
 const startServer = async ({databaseUrl, smtpUrl, port, nodeArguments = [], stdout}) => {
   if (!existsSync(path.join(SERVER_DIRECTORY, 'node_modules'))) {
-    throw new Error('its packages are not installed; run "npm ci --prefix server"');
+    throw new Error('server/node_modules is missing: run "npm ci --prefix server"');
   }
   await createDatabaseIfMissing(databaseUrl).catch(error => {
     throw new Error(
-      `PostgreSQL is unreachable (${error.message || error.code}); check DATABASE_URL`,
+      `Cannot create or open the database of DATABASE_URL (${error.message || error.code})`,
     );
   });
 

@@ -1,5 +1,6 @@
 import {test} from '@playwright/test';
 import {subDays} from 'date-fns/subDays';
+import {buildData, TEST_NOW} from '~dev/builders';
 import {buildSampleData} from '~dev/sampleData';
 import {buildPayload} from '~domain/backup/payload';
 import {updateTransfer} from '~redux/reducers/backupTransferSlice';
@@ -12,7 +13,7 @@ const BACKUPS = [
   [19, 9],
 ].map(([ageDays, bidCount]) => ({
   id: `backup-${ageDays}`,
-  createdAt: subDays(new Date(), ageDays),
+  createdAt: subDays(TEST_NOW, ageDays),
   bidCount,
 }));
 
@@ -40,8 +41,8 @@ const signIn = async page => {
   await fillField(page, '6-digit code', '482913');
 };
 
-const openSignedIn = async page => {
-  await openApp(page, {data: buildSampleData()});
+const openSignedIn = async (page, data = buildSampleData()) => {
+  await openApp(page, {data});
   await openSetting(page, 'Backup & Restore');
   await signIn(page);
 };
@@ -85,6 +86,20 @@ test('Backup status', async ({page}) => {
   await page.evaluate(() => Object.assign(window.preview.services.network, {isConnected: false}));
   await pressButton(page, 'Back up now');
   await captureOnText(page, "You're offline", 'backup-offline');
+});
+
+test('Backup list while it loads', async ({page}) => {
+  await holdRequests(page, '/backups');
+  await openSignedIn(page);
+  await page.getByRole('progressbar').first().waitFor();
+  await captureScreen(page, 'backup-list-loading');
+});
+
+test('Backup of a phone with no bids', async ({page}) => {
+  await openSignedIn(page, buildData());
+  await getVisibleText(page, '13 bids').waitFor();
+  await pressButton(page, 'Back up now');
+  await captureOnText(page, 'Back up a phone with no bids?', 'backup-no-bids-confirmation');
 });
 
 test('Backup progress', async ({page}) => {
@@ -150,6 +165,6 @@ test('Backup from Onboarding, with a backup from a newer app', async ({page}) =>
 });
 
 test('Backup prompt on the Bids list', async ({page}) => {
-  await openApp(page, {data: buildSampleData(subDays(new Date(), 2))});
+  await openApp(page, {data: buildSampleData(subDays(TEST_NOW, 2))});
   await captureOnText(page, 'without a backup', 'backup-prompt');
 });

@@ -1,10 +1,13 @@
 import {test} from '@playwright/test';
-import {buildLongTextData, buildSampleData, SAMPLE_JOB} from '~dev/sampleData';
-import {buildBid, buildData, buildSection, buildSentBid, UNSENT_STATE} from '~test/builders';
+import {buildBid, buildData, buildSection, buildSentBid, UNSENT_STATE} from '~dev/builders';
+import {buildLongTextData, buildSampleData} from '~dev/sampleData';
+import {SAMPLE_JOB} from '~dev/sampleJob';
+import {deleteBid} from '~redux/reducers/bidsSlice';
 import {
   fillField,
   getVisibleText,
   openApp,
+  openBid,
   openSetting,
   pressButton,
   pressControl,
@@ -74,7 +77,6 @@ test('A new bid', async ({page}) => {
 test('A sent bid with notices, notes and outdated prices', async ({page}) => {
   const bid = buildSentBid({
     ...SAMPLE_JOB,
-    sentAt: new Date().toISOString(),
     sentTotalCents: 493503,
     stateBeforeSend: UNSENT_STATE,
     customerNote: 'We can start the week of April 5. Keep cars off the driveway for 7 days.',
@@ -104,6 +106,14 @@ test('A small draft that is later lost', async ({page}) => {
   await pressButton(page, 'Mark Active');
   await pressButton(page, 'Mark Lost');
   await captureScreen(page, 'bid-detail-lost');
+});
+
+test('A bid that is deleted under an open screen', async ({page}) => {
+  await openBid(page, buildData({bids: [buildBid()]}));
+  await pressButton(page, 'Material List');
+  await page.evaluate(action => window.preview.store.dispatch(action), deleteBid('bid-1'));
+  await getVisibleText(page, 'This bid was deleted').waitFor();
+  await captureScreen(page, 'bid-deleted');
 });
 
 test('Saved extras', async ({page}) => {

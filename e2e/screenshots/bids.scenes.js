@@ -1,6 +1,6 @@
 import {test} from '@playwright/test';
+import {buildBid, buildData, buildSentBid, EXPIRED_TRIAL} from '~dev/builders';
 import {buildLongTextData, buildSampleData} from '~dev/sampleData';
-import {buildBid, buildData, buildEntitlement, buildSentBid} from '~test/builders';
 import {fillField, openApp, openSetting, pressButton, pressControl} from '../support/app';
 import {captureScreen} from '../support/captureScreen';
 
@@ -35,7 +35,7 @@ test('Long names, large totals and counts', async ({page}) => {
 test('Notices and empty filters', async ({page}) => {
   await openApp(page, {
     data: buildData({bids: [buildBid({createdAt: PAST_TIMESTAMP})]}),
-    entitlement: buildEntitlement({expiresAt: PAST_TIMESTAMP}),
+    entitlement: EXPIRED_TRIAL,
   });
   await captureScreen(page, 'bids-notices');
 

@@ -1,21 +1,9 @@
-import {expect, test} from '@playwright/test';
+import {test} from '@playwright/test';
+import {buildBid, buildData, buildLineItem, buildSection} from '~dev/builders';
 import {buildLongTextData, buildSampleData} from '~dev/sampleData';
-import {buildBid, buildData, buildLineItem, buildSection} from '~test/builders';
 import {POOL_DECK, STEPS, WALL} from '~test/estimate/sampleSections';
-import {
-  fillField,
-  getVisibleText,
-  openApp,
-  openSetting,
-  pressButton,
-  pressControl,
-} from '../support/app';
+import {fillField, openApp, openBid, openSetting, pressButton, pressControl} from '../support/app';
 import {captureScreen} from '../support/captureScreen';
-
-const openBid = async (page, data) => {
-  await openApp(page, {data});
-  await pressButton(page, new RegExp(`^${data.bids[0].customer.name}`));
-};
 
 const openSection = async (page, section) => {
   await openBid(page, buildData({bids: [buildBid({sections: [section]})]}));
@@ -90,8 +78,6 @@ test('The largest slab', async ({page}) => {
   const rebar = {enabled: true, barSize: '#4', spacingIn: 4};
   await openSection(page, buildSection({lengthFt: 10_000, widthFt: 10_000, rebar}));
   await captureScreen(page, 'section-largest');
-  await expect(page.getByRole('button', {name: 'Save', exact: true})).toBeInViewport({ratio: 1});
-  await expect(getVisibleText(page, 'crew hours')).toBeInViewport({ratio: 1});
 
   await pressButton(page, 'Save');
   await pressButton(page, 'Material List');

@@ -1,5 +1,5 @@
 import {test} from '@playwright/test';
-import {buildData} from '~test/builders';
+import {buildData} from '~dev/builders';
 import {fillField, openApp, openSetting, openTab, pressButton, pressControl} from '../support/app';
 import {captureScreen} from '../support/captureScreen';
 

@@ -1,13 +1,13 @@
 import {test} from '@playwright/test';
-import {buildLongTextData, buildSampleData, SAMPLE_JOB} from '~dev/sampleData';
-import {buildBid, buildData, buildProfile, buildSentBid} from '~test/builders';
-import {openApp, pressButton} from '../support/app';
+import {buildBid, buildData, buildProfile, buildSentBid} from '~dev/builders';
+import {buildLongTextData, buildSampleData} from '~dev/sampleData';
+import {SAMPLE_JOB} from '~dev/sampleJob';
+import {openBid, pressButton} from '../support/app';
 import {captureScreen} from '../support/captureScreen';
 import {drawLogo, TALL_LOGO_SIZE, WIDE_LOGO_SIZE} from '../support/drawLogo';
 
 const openQuote = async (page, data) => {
-  await openApp(page, {data});
-  await pressButton(page, new RegExp(`^${data.bids[0].customer.name}`));
+  await openBid(page, data);
   await pressButton(page, 'Preview Quote');
 };
 

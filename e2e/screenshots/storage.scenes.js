@@ -1,6 +1,6 @@
 import {test} from '@playwright/test';
 import {FORMAT_VERSION} from '~domain/migrations';
-import {DRAFT_BID_ID, FORMAT_1_ROWS} from '~test/fixtures/format1';
+import {DRAFT_KEY, FORMAT_1_ROWS} from '~test/fixtures/format1';
 import {fillField, getVisibleText, openApp, openSetting, pressButton} from '../support/app';
 import {captureScreen} from '../support/captureScreen';
 
@@ -44,7 +44,7 @@ test('Data from a newer app', async ({page}) => {
 });
 
 test('An unreadable bid', async ({page}) => {
-  await openAppOnStorage(page, {changedRows: {[`data/1/bid/${DRAFT_BID_ID}`]: '{'}});
+  await openAppOnStorage(page, {changedRows: {[DRAFT_KEY]: '{'}});
   await getVisibleText(page, "1 bid didn't open").waitFor();
   await captureScreen(page, 'storage-unreadable-bid');
 });

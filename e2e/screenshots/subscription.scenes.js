@@ -1,10 +1,10 @@
 import {test} from '@playwright/test';
-import {buildData, buildEntitlement} from '~test/builders';
+import {buildData} from '~dev/builders';
 import {openApp, openSetting, pressButton} from '../support/app';
 import {captureScreen} from '../support/captureScreen';
 
 const openSubscription = async (page, entitlement) => {
-  await openApp(page, {data: buildData(), entitlement: buildEntitlement(entitlement)});
+  await openApp(page, {data: buildData(), entitlement});
   await openSetting(page, 'Subscription');
 };
 

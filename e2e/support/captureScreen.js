@@ -1,6 +1,6 @@
 import path from 'node:path';
-import AxeBuilder from '@axe-core/playwright';
 import {expect} from '@playwright/test';
+import {findSeriousViolations} from './findSeriousViolations';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 
@@ -21,13 +21,6 @@ const VARIANTS = [
   {name: 'large-text', colorScheme: 'light', viewport: REGULAR_PHONE, css: LARGE_TEXT_CSS},
   {name: 'light-390', colorScheme: 'light', viewport: REGULAR_PHONE, isScanned: true},
 ];
-
-const findSeriousViolations = async page => {
-  const {violations} = await new AxeBuilder({page}).setLegacyMode().analyze();
-  return violations
-    .filter(({impact}) => impact === 'serious' || impact === 'critical')
-    .flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html}`));
-};
 
 /**
  * Saves the current screen in each variant, and fails on a serious accessibility violation.

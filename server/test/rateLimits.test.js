@@ -103,12 +103,20 @@ test('counts the uploads of each user separately', async () => {
   await otherUser.postBackup().expect(201);
 });
 
-test('allows a user 60 logo uploads an hour, apart from backups', async t => {
+test('allows a user 60 logo uploads an hour', async t => {
   freezeClock(t);
   const user = await api.signIn();
 
   await runInParallel(60, () => user.putLogo(PNG_IMAGE).expect(200));
 
   assertRetryError(await user.putLogo(PNG_IMAGE), 'rate_limited', 3600);
+});
+
+test('counts logo uploads separately from backups', async t => {
+  freezeClock(t);
+  const user = await api.signIn();
+
+  await runInParallel(60, () => user.putLogo(PNG_IMAGE).expect(200));
+
   await user.postBackup().expect(201);
 });

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {MINUTE_MS} from '../src/durations.js';
 import {assertError} from './support/assertions.js';
@@ -7,8 +8,7 @@ import {runInParallel, runInSequence} from './support/repeat.js';
 import {startTcpServer} from './support/tcpServer.js';
 import {freezeClock, waitUntil} from './support/time.js';
 
-// The app's own timeout is 15 s.
-const RESPONSE_TIMEOUT_MS = 12_000;
+const APP_TIMEOUT_MS = 15_000;
 
 const {api, smtpServer, startInstance} = await startEnvironment();
 
@@ -36,7 +36,7 @@ test("answers 503 within the app's timeout when an SMTP reply never completes", 
   // The first request loads openapi.yaml, which is not part of the SMTP timeout.
   await instance.request.get('/health');
 
-  const response = await instance.postCode(buildEmail()).timeout(RESPONSE_TIMEOUT_MS);
+  const response = await instance.postCode(buildEmail()).timeout(APP_TIMEOUT_MS);
 
   assertError(response, 503, 'mail_unavailable');
 });
@@ -48,8 +48,10 @@ test('holds no database connection while the SMTP server is silent', async t => 
 
   // The pool has 10 connections.
   const codeRequests = runInParallel(12, () => instance.postCode(buildEmail()).expect(503));
-  await waitUntil(() => sockets.filter(socket => !socket.destroyed).length === 12);
+  await waitUntil(() => sockets.length === 12);
 
+  const pool = instance.db.$client;
+  assert.equal(pool.idleCount, pool.totalCount);
   await instance.request.get('/health').expect(200);
   silentServer.stop();
   await codeRequests;

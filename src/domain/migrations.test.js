@@ -1,6 +1,6 @@
 import {FORMAT_VERSION, migrateData} from './migrations';
 
-const buildData = formatVersion => ({
+const buildVersionedData = formatVersion => ({
   formatVersion,
   profile: {name: 'Ortega Concrete'},
   settings: {steps: []},
@@ -15,23 +15,28 @@ const createMigration = step => data => ({
 const MIGRATIONS = [createMigration('1 to 2'), createMigration('2 to 3')];
 
 test('returns data of the current format unchanged', () => {
-  expect(migrateData(buildData(FORMAT_VERSION))).toEqual(buildData(FORMAT_VERSION));
+  expect(migrateData(buildVersionedData(FORMAT_VERSION))).toEqual(
+    buildVersionedData(FORMAT_VERSION),
+  );
 });
 
 test('applies every migration in order to the first format', () => {
-  expect(migrateData(buildData(1), MIGRATIONS).settings.steps).toEqual(['1 to 2', '2 to 3']);
+  expect(migrateData(buildVersionedData(1), MIGRATIONS).settings.steps).toEqual([
+    '1 to 2',
+    '2 to 3',
+  ]);
 });
 
 test('skips the migrations that the data already has', () => {
-  expect(migrateData(buildData(2), MIGRATIONS).settings.steps).toEqual(['2 to 3']);
+  expect(migrateData(buildVersionedData(2), MIGRATIONS).settings.steps).toEqual(['2 to 3']);
 });
 
 test('labels migrated data with the latest version', () => {
-  expect(migrateData(buildData(1), MIGRATIONS).formatVersion).toBe(3);
+  expect(migrateData(buildVersionedData(1), MIGRATIONS).formatVersion).toBe(3);
 });
 
 test('rejects a newer format', () => {
-  expect(() => migrateData(buildData(4), MIGRATIONS)).toThrow(
+  expect(() => migrateData(buildVersionedData(4), MIGRATIONS)).toThrow(
     expect.objectContaining({
       code: 'newer_format',
       message: 'Unsupported formatVersion 4: expected at most 3',
@@ -40,7 +45,7 @@ test('rejects a newer format', () => {
 });
 
 test.each([undefined, null, 0, 1.5, '1'])('rejects formatVersion %p as invalid', formatVersion => {
-  expect(() => migrateData(buildData(formatVersion))).toThrow(
+  expect(() => migrateData(buildVersionedData(formatVersion))).toThrow(
     expect.objectContaining({code: 'invalid_format'}),
   );
 });

@@ -1,15 +1,15 @@
 import {screen} from '@testing-library/react-native';
+import {buildBid, buildData, buildProfile, buildSentBid} from '~dev/builders';
 import {SAMPLE_IMAGE_URI} from '~dev/fakes/sampleImage';
 import {
   openBackupFromOnboarding,
   openBackupFromSettings,
   signInWithCode,
   waitForText,
-} from '../backupActions';
-import {getServerBackups, setUpFakeServer, uploadBackup} from '../backupPhones';
-import {buildBid, buildData, buildProfile, buildSentBid} from '../builders';
-import {getDataAfterRelaunch, getUserData} from '../launchStore';
-import {fillField, pressButton} from '../userActions';
+} from '~test/actions/backup';
+import {fillField, pressButton} from '~test/actions/controls';
+import {getServerBackups, setUpFakeServer, uploadBackup} from '~test/fakeServer';
+import {getDataAfterRelaunch, getUserData} from '~test/store/launchStore';
 
 const DATA = buildData({
   profile: buildProfile({logoLocalUri: SAMPLE_IMAGE_URI}),
@@ -28,7 +28,7 @@ const restoreOnNewPhone = async () => {
   return app;
 };
 
-test('11. a backup from one phone gives an empty phone all bids, the settings and the logo', async () => {
+test('acceptance check 11: a backup from one phone gives an empty phone all bids, the settings and the logo', async () => {
   await openBackupFromSettings(server, DATA);
   await signInWithCode(server);
   await pressButton('Back up now');
@@ -44,7 +44,7 @@ test('11. a backup from one phone gives an empty phone all bids, the settings an
   });
 });
 
-test('12. backing up in airplane mode says "You\'re offline" and changes no data', async () => {
+test('acceptance check 12: backing up in airplane mode says "You\'re offline" and changes no data', async () => {
   const {services, store} = await openBackupFromSettings(server, DATA);
   await signInWithCode(server);
   services.network.isConnected = false;

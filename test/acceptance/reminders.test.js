@@ -1,14 +1,12 @@
 import {act, screen} from '@testing-library/react-native';
+import {buildData, buildOverdueBid, buildSentBid} from '~dev/builders';
 import {createFakeServices} from '~dev/fakes/createFakeServices';
-import {createFakeStorage} from '~dev/fakes/createFakeStorage';
-import {replaceStoredData} from '~redux/reducers/storageThunks';
 import {registerApp} from '~registerApp';
-import {buildData, buildSentBid} from '~test/builders';
-import {getDataAfterRelaunch, launchStore} from '~test/launchStore';
+import {fillField, getHeading, openSetting, pressButton} from '~test/actions/controls';
 import {renderApp, setAppState} from '~test/renderApp';
-import {fillField, openSetting, pressButton} from '~test/userActions';
+import {createLoadedStore, getDataAfterRelaunch} from '~test/store/launchStore';
 
-const OVERDUE_BID = buildSentBid({sentAt: '2027-02-22T15:00:00.000Z'});
+const OVERDUE_BID = buildOverdueBid();
 const TAP = {type: 'open', bidId: 'bid-1'};
 const SNOOZE = {type: 'snooze', bidId: 'bid-1'};
 const NEXT_REMINDER = {id: 'bid-1', fireAt: Date.parse('2027-03-09T15:00:00.000Z')};
@@ -39,7 +37,7 @@ describe('a tap on a reminder', () => {
 
     await renderApp({bids: [OVERDUE_BID], services});
 
-    expect(screen.getByRole('heading', {name: 'Alvarez'})).toBeOnTheScreen();
+    expect(getHeading('Alvarez')).toBeOnTheScreen();
   });
 
   test('opens its bid from the background', async () => {
@@ -47,7 +45,7 @@ describe('a tap on a reminder', () => {
 
     await tapReminder(services);
 
-    expect(screen.getByRole('heading', {name: 'Alvarez'})).toBeOnTheScreen();
+    expect(getHeading('Alvarez')).toBeOnTheScreen();
   });
 
   test('does not open a bid that is already open', async () => {
@@ -57,7 +55,7 @@ describe('a tap on a reminder', () => {
     await tapReminder(services);
     await pressButton('Back');
 
-    expect(screen.getByRole('heading', {name: 'Bids'})).toBeOnTheScreen();
+    expect(getHeading('Bids')).toBeOnTheScreen();
   });
 
   test('says so when its bid was deleted', async () => {
@@ -82,6 +80,7 @@ describe('a tap on a reminder', () => {
 
 test('Snooze in the foreground removes the overdue badge', async () => {
   const {services} = await renderApp({bids: [OVERDUE_BID]});
+  expect(screen.getByText('Overdue')).toBeOnTheScreen();
 
   await act(async () => services.notifications.emitForegroundEvent(SNOOZE));
 
@@ -90,9 +89,8 @@ test('Snooze in the foreground removes the overdue badge', async () => {
 
 describe('Snooze with the app closed', () => {
   const registerClosedApp = async () => {
-    const {storage, store} = await launchStore();
-    await store.dispatch(replaceStoredData(buildData({bids: [OVERDUE_BID]})));
-    const services = createFakeServices({storage: createFakeStorage({rows: storage.rows})});
+    const services = createFakeServices();
+    await createLoadedStore({services, data: buildData({bids: [OVERDUE_BID]})});
     registerApp(services);
     return services;
   };
@@ -153,6 +151,7 @@ describe('with notifications denied', () => {
 
   test('the notice disappears once they are allowed there', async () => {
     const {notifications} = await openFollowUpSettings();
+    expect(screen.getByText('Reminders are off')).toBeOnTheScreen();
 
     notifications.permission = 'granted';
     await setAppState('active');

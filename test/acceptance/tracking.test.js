@@ -1,18 +1,41 @@
-import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {act, fireEvent, screen, userEvent, within} from '@testing-library/react-native';
+import {buildBid, buildOverdueBid, buildSentBid, UNSENT_STATE} from '~dev/builders';
 import {createFakeServices} from '~dev/fakes/createFakeServices';
 import {deleteBid, selectBids} from '~redux/reducers/bidsSlice';
-import {pressButtons, renderBidDetail} from '~test/bidDetailActions';
-import {buildBid, buildSentBid, UNSENT_STATE} from '~test/builders';
+import {renderBidDetail} from '~test/actions/bids';
+import {
+  fillField,
+  getButton,
+  getHeading,
+  openSetting,
+  openTab,
+  pressButton,
+  pressButtons,
+} from '~test/actions/controls';
 import {advanceTime, relaunchApp, renderApp} from '~test/renderApp';
-import {fillField, openSetting, openTab, pressButton} from '~test/userActions';
 
-const EIGHT_DAYS_AGO = '2027-02-22T15:00:00.000Z';
-const WITH_HIGHER_PRICE = {settings: {rates: {concretePerYdCents: 19500}}};
-
-const getHeading = name => screen.getByRole('heading', {name});
+const HIGHER_PRICE_OPTIONS = {settings: {rates: {concretePerYdCents: 19500}}};
 
 /** Unlike `pressButton`, it does not wait, so the next press completes a double tap. */
-const pressWithoutDelay = name => userEvent.press(screen.getByRole('button', {name}));
+const pressWithoutDelay = name => userEvent.press(getButton(name));
+
+test('acceptance check 9: two awarded bids and one lost give a win rate of 67%', async () => {
+  await renderApp({
+    bids: [
+      buildSentBid({number: 1, status: 'awarded'}),
+      buildSentBid({number: 2, status: 'awarded'}),
+      buildSentBid({number: 3, status: 'lost'}),
+    ],
+  });
+
+  expect(screen.getByText('67%')).toBeOnTheScreen();
+});
+
+test('acceptance check 10: the list marks a bid sent 8 days ago as overdue', async () => {
+  await renderApp({bids: [buildOverdueBid()], settings: {followUpDays: 7}});
+
+  expect(within(getButton(/^Alvarez/)).getByText('Overdue')).toBeOnTheScreen();
+});
 
 describe('status', () => {
   test('marks a draft active', async () => {
@@ -45,7 +68,7 @@ describe('status', () => {
   test.each([
     ['Mark Active', buildBid()],
     ['Reopen', buildSentBid({status: 'awarded'})],
-    ['Snooze', buildSentBid({sentAt: EIGHT_DAYS_AGO})],
+    ['Snooze', buildOverdueBid()],
   ])('a double tap on %s does not press Mark Lost', async (name, bid) => {
     const {getBid} = await renderBidDetail(bid);
 
@@ -58,13 +81,13 @@ describe('status', () => {
 
 describe('notices', () => {
   test('asks for a follow-up on an overdue bid', async () => {
-    await renderBidDetail(buildSentBid({sentAt: EIGHT_DAYS_AGO}));
+    await renderBidDetail(buildOverdueBid());
 
     expect(screen.getByText('Sent 8 days ago. Time to follow up.')).toBeOnTheScreen();
   });
 
   test('Snooze moves the follow-up a week ahead', async () => {
-    await renderBidDetail(buildSentBid({sentAt: EIGHT_DAYS_AGO}));
+    await renderBidDetail(buildOverdueBid());
 
     await pressButton('Snooze');
 
@@ -80,6 +103,20 @@ describe('notices', () => {
     await pressButton(name);
 
     expect(getBid()).toMatchObject({status, stateBeforeSend: null});
+  });
+
+  test('"Not sent? Undo" restores the date and total of the previous send', async () => {
+    const stateBeforeSend = {
+      status: 'active',
+      sentAt: '2027-02-26T15:00:00.000Z',
+      sentTotalCents: 300000,
+      lastFollowUpAt: null,
+    };
+    const {getBid} = await renderBidDetail(buildSentBid({stateBeforeSend}));
+
+    await pressButton('Not sent? Undo');
+
+    expect(getBid()).toMatchObject({...stateBeforeSend, stateBeforeSend: null});
   });
 
   test('says that reminders are off on an active bid', async () => {
@@ -104,12 +141,17 @@ describe('sent prices', () => {
     await pressButton(/^Alvarez/);
 
     expect(getHeading('$3,420.78')).toBeOnTheScreen();
+  });
+
+  test('a notice offers the current prices once they differ', async () => {
+    await renderBidDetail(buildSentBid(), HIGHER_PRICE_OPTIONS);
+
     expect(screen.getByText('Prices as sent on Mar 2')).toBeOnTheScreen();
     expect(screen.getByText('Update to current prices')).toBeOnTheScreen();
   });
 
   test('Update to current prices shows both totals before it changes anything', async () => {
-    const {getBid} = await renderBidDetail(buildSentBid(), WITH_HIGHER_PRICE);
+    const {getBid} = await renderBidDetail(buildSentBid(), HIGHER_PRICE_OPTIONS);
 
     await pressButton('Update to current prices');
 
@@ -118,7 +160,7 @@ describe('sent prices', () => {
   });
 
   test('an updated total says what was sent', async () => {
-    await renderBidDetail(buildSentBid(), WITH_HIGHER_PRICE);
+    await renderBidDetail(buildSentBid(), HIGHER_PRICE_OPTIONS);
 
     await pressButtons('Update to current prices', 'Update prices');
 
@@ -132,7 +174,7 @@ describe('creating and deleting', () => {
     const {store} = await renderApp({bids: [buildBid()]});
     await pressButton('New Bid');
     await fillField('Customer name', 'Okafor');
-    const saveButton = screen.getByRole('button', {name: 'Save'});
+    const saveButton = getButton('Save');
 
     fireEvent.press(saveButton);
     fireEvent.press(saveButton);

@@ -17,12 +17,12 @@ const createLengthArbitrary = (maxFt, minFt = 0.1) =>
 
 const mergeRecords = (...records) => fc.tuple(...records).map(parts => Object.assign({}, ...parts));
 
-const percent = createDecimalArbitrary(0, 100, [1, 4, 1000]);
-const thicknessIn = createDecimalArbitrary(2, 24);
-const spacingIn = createDecimalArbitrary(4, 36);
-const layerDepthIn = fc.oneof(fc.constant(0), createDecimalArbitrary(0, 48));
-const barCount = fc.integer({min: 0, max: 12});
-const addOns = fc.subarray(ADD_ON_KINDS);
+const percentArbitrary = createDecimalArbitrary(0, 100, [1, 4, 1000]);
+const thicknessInArbitrary = createDecimalArbitrary(2, 24);
+const spacingInArbitrary = createDecimalArbitrary(4, 36);
+const layerDepthInArbitrary = fc.oneof(fc.constant(0), createDecimalArbitrary(0, 48));
+const barCountArbitrary = fc.integer({min: 0, max: 12});
+const addOnsArbitrary = fc.subarray(ADD_ON_KINDS);
 const rebarFields = {enabled: fc.boolean(), barSize: fc.constantFrom(...BAR_SIZES)};
 
 /** Generates two lengths, the first smaller. Half of the pairs are within 12 ft of each other. */
@@ -67,17 +67,17 @@ export const createFlatworkArbitrary = maxFt =>
     createShapeArbitrary(maxFt),
     fc.record({
       kind: fc.constant('flatwork'),
-      thicknessIn,
-      wastePct: percent,
-      rebar: fc.record({...rebarFields, spacingIn}),
+      thicknessIn: thicknessInArbitrary,
+      wastePct: percentArbitrary,
+      rebar: fc.record({...rebarFields, spacingIn: spacingInArbitrary}),
       jointSpacingFt: fc.option(fc.oneof(fc.constant(1), createLengthArbitrary(60, 1))),
       tearOut: fc.record({
         enabled: fc.boolean(),
-        thicknessIn,
+        thicknessIn: thicknessInArbitrary,
         areaSqft: fc.option(createDecimalArbitrary(1, 5000)),
       }),
-      baseDepthIn: layerDepthIn,
-      excavationDepthIn: layerDepthIn,
+      baseDepthIn: layerDepthInArbitrary,
+      excavationDepthIn: layerDepthInArbitrary,
       formsFt: fc.option(createLengthArbitrary(maxFt, 0), {freq: 2}),
       hasMesh: fc.boolean(),
       hasFiber: fc.boolean(),
@@ -85,11 +85,11 @@ export const createFlatworkArbitrary = maxFt =>
         fc.record({
           widthIn: createDecimalArbitrary(4, 48),
           depthIn: createDecimalArbitrary(25, 96),
-          barCount,
+          barCount: barCountArbitrary,
         }),
         {freq: 2},
       ),
-      addOns,
+      addOns: addOnsArbitrary,
     }),
   );
 
@@ -101,18 +101,22 @@ export const createSectionArbitrary = maxFt => {
       kind: fc.constant('wall'),
       lengthFt: length,
       heightFt: length,
-      thicknessIn,
-      wastePct: percent,
-      rebar: fc.record({...rebarFields, spacingIn, verticalSpacingIn: spacingIn}),
+      thicknessIn: thicknessInArbitrary,
+      wastePct: percentArbitrary,
+      rebar: fc.record({
+        ...rebarFields,
+        spacingIn: spacingInArbitrary,
+        verticalSpacingIn: spacingInArbitrary,
+      }),
     }),
     fc.record({
       kind: fc.constant('footing'),
       lengthFt: length,
       widthIn: createDecimalArbitrary(4, 96),
       depthIn: createDecimalArbitrary(4, 96),
-      wastePct: percent,
+      wastePct: percentArbitrary,
       formsFt: fc.option(length),
-      rebar: fc.record({...rebarFields, barCount}),
+      rebar: fc.record({...rebarFields, barCount: barCountArbitrary}),
     }),
     fc.record({
       kind: fc.constant('steps'),
@@ -121,9 +125,9 @@ export const createSectionArbitrary = maxFt => {
       riseIn: createDecimalArbitrary(3, 12),
       runIn: createDecimalArbitrary(8, 48),
       landingDepthFt: fc.option(length, {freq: 2}),
-      wastePct: percent,
-      rebar: fc.record({...rebarFields, spacingIn}),
-      addOns,
+      wastePct: percentArbitrary,
+      rebar: fc.record({...rebarFields, spacingIn: spacingInArbitrary}),
+      addOns: addOnsArbitrary,
     }),
   );
 };
@@ -140,8 +144,8 @@ export const createBidArbitrary = (maxFt, sectionCounts = {maxLength: 4}) =>
       }),
       {maxLength: 2},
     ),
-    markupPct: percent,
-    taxPct: percent,
+    markupPct: percentArbitrary,
+    taxPct: percentArbitrary,
     priceOverrideCents: fc.option(fc.nat(10_000_000), {freq: 2}),
   });
 

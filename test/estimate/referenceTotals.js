@@ -6,7 +6,7 @@ const toYards = volume => divide(volume, 27);
 /** Each line is [quantity, unitPriceCents]. */
 const priceLines = (...lines) => lines.reduce((sum, line) => sum + round(multiply(...line)), 0);
 
-const createSummer = sections => {
+const createQuantitySum = sections => {
   const measured = sections.map(measureReferenceSection);
   return (key, isIncluded = () => true) =>
     add(
@@ -27,7 +27,7 @@ const measureTasks = sumQuantity => ({
 });
 
 const calculateCosts = ({sections, lineItems}, rates) => {
-  const sumQuantity = createSummer(sections);
+  const sumQuantity = createQuantitySum(sections);
   const orderYd = ceil(multiply(toYards(sumQuantity('concrete')), 4)) / 4;
   const countSticks = size =>
     ceil(

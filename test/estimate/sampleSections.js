@@ -1,4 +1,4 @@
-import {buildSection} from '../builders';
+import {buildSection} from '~dev/builders';
 
 export const FLARED_APRON = buildSection({
   shape: 'tapered',

@@ -1,5 +1,5 @@
+import {buildBid, buildData, buildProfile, buildSection} from '~dev/builders';
 import {SAMPLE_IMAGE_URI} from '~dev/fakes/sampleImage';
-import {buildBid, buildData, buildProfile, buildSection} from '~test/builders';
 import {FORMAT_1_DATA} from '~test/fixtures/format1';
 import {buildPayload, parsePayload} from './payload';
 

@@ -1,4 +1,4 @@
-import {buildEntitlement, TEST_NOW} from '~test/builders';
+import {buildEntitlement, TEST_NOW} from '~dev/builders';
 import {describeBidAge, getListSubtitle} from './labels';
 import {summarizeBids} from './summary';
 
@@ -21,7 +21,7 @@ test.each([
   [{expiresAt: '2027-03-02T20:00:00.000Z'}, 'Your free trial ends today'],
   [{expiresAt: '2027-04-02T15:00:00.000Z', inTrial: false}, 'No quotes waiting'],
 ])('without active bids, the subtitle for %j is "%s"', (fields, expectedSubtitle) => {
-  expect(getListSubtitle(summarizeBids([]), buildEntitlement(fields), TEST_NOW)).toBe(
+  expect(getListSubtitle(summarizeBids([]), buildEntitlement(fields, TEST_NOW), TEST_NOW)).toBe(
     expectedSubtitle,
   );
 });

@@ -1,4 +1,4 @@
-import {buildBid} from '~test/builders';
+import {buildBid} from '~dev/builders';
 import {searchBids} from './search';
 
 const BIDS = [

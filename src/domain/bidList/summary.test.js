@@ -1,4 +1,4 @@
-import {buildBid, buildSentBid} from '~test/builders';
+import {buildBid, buildSentBid} from '~dev/builders';
 import {summarizeBids} from './summary';
 
 const LOST_BID = buildSentBid({status: 'lost'});

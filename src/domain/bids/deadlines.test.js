@@ -1,4 +1,4 @@
-import {buildBid, buildSentBid} from '~test/builders';
+import {buildBid, buildSentBid} from '~dev/builders';
 import {getFollowUpDueAt, isOverdue, isQuoteExpired} from './deadlines';
 
 const SENT_AT = '2027-03-02T15:00:00.000Z';

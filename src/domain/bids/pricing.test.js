@@ -1,4 +1,4 @@
-import {buildBid, buildLineItem, buildSection, buildSentBid, buildSettings} from '~test/builders';
+import {buildBid, buildLineItem, buildSection, buildSentBid, buildSettings} from '~dev/builders';
 import {
   applyBidChanges,
   calculatePricePerSqftCents,

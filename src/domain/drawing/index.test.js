@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import {buildSection} from '~test/builders';
+import {buildSection} from '~dev/builders';
+import {CURVED_WALK, DRIVEWAY, ROUND_PATIO} from '~dev/sampleJob';
 import {createSectionArbitrary} from '~test/estimate/arbitraries';
-import {CURVED_WALK, DRIVEWAY, ROUND_PATIO} from '~test/estimate/sampleJob';
 import {
   FLARED_APRON,
   FOOTING,
@@ -13,12 +13,12 @@ import {
 import {sumBy} from '../collections';
 import {calculateSectionQuantities} from '../estimate';
 import {measureDistance} from '../estimate/geometry';
-import {buildSectionDrawing, buildSectionThumbnail} from '.';
+import {buildOutlineDrawing, buildSectionDrawing, buildSectionThumbnail} from '.';
 import {estimateTextWidth} from './labels';
 import {measureBounds} from './projection';
 
 const BOX = {width: 326, height: 160};
-const PROPERTY_OPTIONS = {seed: 20270302, numRuns: 500};
+const PROPERTY_OPTIONS = {numRuns: 500};
 
 const CENTERLINE_WALK = buildSection({shape: 'curved', lengthFt: 50, widthFt: 12, sweepDeg: null});
 
@@ -209,4 +209,14 @@ test('fills the box of a thumbnail with the outline and joints', () => {
     outline: 'M2 12L42 12L42 32L2 32Z',
     joints: 'M22 12L22 32',
   });
+});
+
+test('draws no joints on an outline', () => {
+  expect(buildOutlineDrawing(L_SHAPED_PATIO, BOX).paths.joints).toBe('');
+});
+
+test('labels only the named sides of an outline', () => {
+  const {labels} = buildOutlineDrawing(L_SHAPED_PATIO, BOX, {top: 'Length', left: 'Width'});
+
+  expect(labels.map(({text}) => text)).toEqual(['Length', 'Width']);
 });

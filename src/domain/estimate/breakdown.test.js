@@ -1,5 +1,5 @@
-import {buildBid, buildSection} from '~test/builders';
-import {SAMPLE_BID} from '~test/estimate/sampleJob';
+import {buildBid, buildSection} from '~dev/builders';
+import {SAMPLE_BID} from '~dev/sampleJob';
 import {FOOTING, WALL} from '~test/estimate/sampleSections';
 import {calculateTotals, DEFAULT_RATES, describeCostBreakdown} from '.';
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {buildBid, buildLineItem, buildSection} from '~test/builders';
+import {buildBid, buildLineItem, buildSection} from '~dev/builders';
 import {
   createBidArbitrary,
   createFlatworkArbitrary,
@@ -9,7 +9,7 @@ import {measureReferenceShape} from '~test/estimate/referenceShapes';
 import {calculateReferenceTotals} from '~test/estimate/referenceTotals';
 import {calculateSectionQuantities, calculateTotals, DEFAULT_RATES} from '.';
 
-const PROPERTY_OPTIONS = {seed: 20270302, numRuns: 200};
+const PROPERTY_OPTIONS = {numRuns: 200};
 
 test.each([12, 100, 10_000])('matches exact fractions on bids with lengths up to %d ft', maxFt => {
   const property = fc.property(createBidArbitrary(maxFt), ratesArbitrary, (bid, rates) => {

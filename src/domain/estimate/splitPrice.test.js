@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import {buildBid, buildSection} from '~test/builders';
+import {buildBid, buildSection} from '~dev/builders';
+import {SAMPLE_BID} from '~dev/sampleJob';
 import {createBidArbitrary} from '~test/estimate/arbitraries';
-import {SAMPLE_BID} from '~test/estimate/sampleJob';
 import {DEFAULT_RATES, splitPrice} from '.';
 
 const SLAB = buildSection();
@@ -39,5 +39,5 @@ test('returns lines that add up to the price', () => {
     expect(lineCents.reduce((sum, cents) => sum + cents)).toBe(priceCents);
   });
 
-  fc.assert(property, {seed: 20270302});
+  fc.assert(property);
 });

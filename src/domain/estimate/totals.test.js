@@ -1,5 +1,5 @@
-import {buildBid} from '~test/builders';
-import {SAMPLE_BID} from '~test/estimate/sampleJob';
+import {buildBid} from '~dev/builders';
+import {SAMPLE_BID} from '~dev/sampleJob';
 import {WALL} from '~test/estimate/sampleSections';
 import defaultRates from '~test/fixtures/default-rates.json';
 import coreCases from '~test/fixtures/totals-core.json';

@@ -12,8 +12,6 @@ import {
   parsePercent,
 } from './parse';
 
-const PROPERTY_OPTIONS = {seed: 20270302};
-
 test.each([
   '12.5',
   '12,5',
@@ -119,7 +117,6 @@ test.each([formatMoney, formatMoneyInput])('parses back any amount that %p forma
     fc.property(fc.integer({min: 0, max: 1e11}), cents => {
       expect(parseMoney(format(cents))).toEqual({value: cents});
     }),
-    PROPERTY_OPTIONS,
   );
 });
 
@@ -128,7 +125,6 @@ test('parses back any displayed length in eighths of an inch', () => {
     fc.property(fc.integer({min: 1, max: 960_000}), eighthCount => {
       expect(parseFeet(formatLength(eighthCount / 96))).toEqual({value: eighthCount / 96});
     }),
-    PROPERTY_OPTIONS,
   );
 });
 
@@ -138,6 +134,5 @@ test('parses back the boxes of any length in sixteenths of an inch', () => {
       const lengthFt = sixteenthCount / 192;
       expect(parseLength(formatLengthInput(lengthFt))).toEqual({value: lengthFt});
     }),
-    PROPERTY_OPTIONS,
   );
 });

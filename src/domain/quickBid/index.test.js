@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
-import {buildBid, buildSettings} from '~test/builders';
+import {buildBid, buildSettings} from '~dev/builders';
 import {calculateTotals} from '../estimate';
 import {formatArea} from '../numbers';
 import {bidSchema} from '../schemas/bid';
@@ -62,5 +62,5 @@ test('converts any area to a valid bid of the same area and price', () => {
     ]);
   });
 
-  fc.assert(property, {seed: 1});
+  fc.assert(property);
 });

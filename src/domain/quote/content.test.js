@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import {SAMPLE_JOB} from '~dev/sampleData';
 import {
   buildBid,
   buildLineItem,
@@ -7,7 +6,8 @@ import {
   buildSentBid,
   buildSettings,
   TEST_NOW,
-} from '~test/builders';
+} from '~dev/builders';
+import {SAMPLE_BID, SAMPLE_JOB} from '~dev/sampleJob';
 import {buildQuote} from './content';
 
 const buildTestQuote = (bid, context) =>
@@ -17,7 +17,7 @@ const parseCents = amount => Number(amount.replace(/\D/g, ''));
 
 describe('amounts', () => {
   test('prices each section and lists an extra as included', () => {
-    const {rows} = buildTestQuote(buildBid(SAMPLE_JOB));
+    const {rows} = buildTestQuote(SAMPLE_BID);
 
     expect(rows.map(({title, price}) => [title, price])).toEqual([
       ['Driveway', '$11,077.95'],
@@ -28,7 +28,7 @@ describe('amounts', () => {
   });
 
   test('states the subtotal, tax, total and deposit', () => {
-    expect(buildTestQuote(buildBid(SAMPLE_JOB))).toMatchObject({
+    expect(buildTestQuote(SAMPLE_BID)).toMatchObject({
       taxLines: [
         {label: 'Subtotal', amount: '$15,683.67'},
         {label: 'Tax (6.25%)', amount: '$980.23'},
@@ -57,7 +57,7 @@ describe('amounts', () => {
       );
     });
 
-    fc.assert(property, {seed: 1});
+    fc.assert(property);
   });
 
   test('shows only the total of a bid that has only extras', () => {

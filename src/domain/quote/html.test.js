@@ -5,7 +5,7 @@ import {
   buildSection,
   buildSettings,
   TEST_NOW,
-} from '~test/builders';
+} from '~dev/builders';
 import {lightPalette} from '~theme';
 import {buildQuote} from './content';
 import {renderQuoteHtml} from './html';

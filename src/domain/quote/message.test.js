@@ -1,4 +1,4 @@
-import {buildBid, buildData, TEST_NOW} from '~test/builders';
+import {buildBid, buildData, TEST_NOW} from '~dev/builders';
 import {buildQuote} from './content';
 import {buildQuoteMessage} from './message';
 

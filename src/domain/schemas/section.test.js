@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
-import {buildSection} from '~test/builders';
+import {buildSection} from '~dev/builders';
 import {createSectionArbitrary} from '~test/estimate/arbitraries';
 import {FOOTING, L_SHAPED_PATIO, POOL_DECK, STEPS} from '~test/estimate/sampleSections';
 import {sectionSchema} from './section';
@@ -15,7 +15,7 @@ test('accepts every kind and shape within its ranges', () => {
     expect(getErrors({id: 'section-1', name: '', isMeasured: true, ...section})).toEqual({});
   });
 
-  fc.assert(property, {seed: 20270302});
+  fc.assert(property);
 });
 
 test.each([

@@ -1,5 +1,5 @@
-import {buildSection} from '~test/builders';
-import {CURVED_WALK, DRIVEWAY, ROUND_PATIO} from '~test/estimate/sampleJob';
+import {buildSection} from '~dev/builders';
+import {CURVED_WALK, DRIVEWAY, ROUND_PATIO} from '~dev/sampleJob';
 import {WALL} from '~test/estimate/sampleSections';
 import {getTallWallAdvice, suggestJointSpacing} from '.';
 

@@ -1,4 +1,4 @@
-import {buildSection} from '~test/builders';
+import {buildSection} from '~dev/builders';
 import {copySection} from './copy';
 
 test.each([

@@ -1,14 +1,14 @@
+import {buildBid, buildData, buildProfile} from '~dev/builders';
 import {SAMPLE_IMAGE_URI} from '~dev/fakes/sampleImage';
 import {
   ACCOUNT_EMAIL,
+  createSignedInStore,
   getServerBackups,
-  launchPhone,
   setUpFakeServer,
   signInStore,
   uploadBackup,
-} from '~test/backupPhones';
-import {buildBid, buildData, buildProfile} from '~test/builders';
-import {getUserData} from '~test/launchStore';
+} from '~test/fakeServer';
+import {getUserData} from '~test/store/launchStore';
 import {deleteAccount} from './accountThunks';
 import {selectBackupChanges} from './backupSlice';
 import {createBackup, restoreBackup} from './backupThunks';
@@ -34,7 +34,7 @@ describe('a backup', () => {
   });
 
   test('leaves no changes', async () => {
-    const {store} = await launchPhone(server, REMOTE_DATA);
+    const {store} = await createSignedInStore(server, REMOTE_DATA);
 
     await store.dispatch(createBackup());
 
@@ -42,7 +42,7 @@ describe('a backup', () => {
   });
 
   test('still counts a bid that was edited during the upload as changed', async () => {
-    const {store} = await launchPhone(server, LOCAL_DATA);
+    const {store} = await createSignedInStore(server, LOCAL_DATA);
     server.delayRequest('createBackup').then(resumeRequest => {
       store.dispatch(editBid('bid-1', {jobName: 'Edited'}));
       resumeRequest();
@@ -54,7 +54,7 @@ describe('a backup', () => {
   });
 
   test('does not start while another runs', async () => {
-    const {store} = await launchPhone(server, LOCAL_DATA);
+    const {store} = await createSignedInStore(server, LOCAL_DATA);
 
     await Promise.all([store.dispatch(createBackup()), store.dispatch(createBackup())]);
 
@@ -70,7 +70,7 @@ describe('a restore', () => {
   });
 
   test('leaves no changes', async () => {
-    const {store} = await launchPhone(server, LOCAL_DATA);
+    const {store} = await createSignedInStore(server, LOCAL_DATA);
 
     await store.dispatch(restoreBackup(source));
 
@@ -81,7 +81,7 @@ describe('a restore', () => {
     [2, 8],
     [40, 40],
   ])('turns a local bid counter of %i into %i', async (nextBidNumber, expectedNumber) => {
-    const {store} = await launchPhone(server, buildData({settings: {nextBidNumber}}));
+    const {store} = await createSignedInStore(server, buildData({settings: {nextBidNumber}}));
 
     await store.dispatch(restoreBackup(source));
 
@@ -92,7 +92,7 @@ describe('a restore', () => {
   });
 
   test('continues without a logo that the server no longer has', async () => {
-    const {store} = await launchPhone(server);
+    const {store} = await createSignedInStore(server);
     server.accounts.get(ACCOUNT_EMAIL).logos.clear();
 
     await store.dispatch(restoreBackup(source));
@@ -101,7 +101,7 @@ describe('a restore', () => {
   });
 
   test('is reversed by restoring its safety backup', async () => {
-    const {store} = await launchPhone(server, LOCAL_DATA);
+    const {store} = await createSignedInStore(server, LOCAL_DATA);
     await store.dispatch(restoreBackup(source));
     const [{id, createdAt}] = getServerBackups(server);
 
@@ -111,7 +111,7 @@ describe('a restore', () => {
   });
 
   test('makes no safety backup of a phone without bids', async () => {
-    const {store} = await launchPhone(server, buildData());
+    const {store} = await createSignedInStore(server, buildData());
 
     await store.dispatch(restoreBackup(source));
 
@@ -119,7 +119,7 @@ describe('a restore', () => {
   });
 
   test('makes no safety backup when nothing has changed since the last backup', async () => {
-    const {store} = await launchPhone(server, LOCAL_DATA);
+    const {store} = await createSignedInStore(server, LOCAL_DATA);
     await store.dispatch(createBackup());
 
     await store.dispatch(restoreBackup(source));
@@ -128,7 +128,7 @@ describe('a restore', () => {
   });
 
   test('makes a safety backup when only the settings have changed', async () => {
-    const {store} = await launchPhone(server, LOCAL_DATA);
+    const {store} = await createSignedInStore(server, LOCAL_DATA);
     await store.dispatch(createBackup());
     store.dispatch(updateSettings({markupPct: 41}));
 
@@ -138,10 +138,10 @@ describe('a restore', () => {
   });
 
   test('makes a safety backup when another phone deleted the account and its backups', async () => {
-    const {store} = await launchPhone(server, LOCAL_DATA);
+    const {store} = await createSignedInStore(server, LOCAL_DATA);
     await store.dispatch(createBackup());
-    const otherPhone = await launchPhone(server);
-    await otherPhone.store.dispatch(deleteAccount());
+    const {store: otherStore} = await createSignedInStore(server);
+    await otherStore.dispatch(deleteAccount());
     const newSource = await uploadBackup(server, REMOTE_DATA);
     await signInStore(server, store);
 
@@ -151,7 +151,7 @@ describe('a restore', () => {
   });
 
   test.each(['getBackup', 'createBackup'])('backs up an edit made during %s', async operationId => {
-    const {store} = await launchPhone(server, LOCAL_DATA);
+    const {store} = await createSignedInStore(server, LOCAL_DATA);
     server.delayRequest(operationId).then(resumeRequest => {
       store.dispatch(editBid('bid-1', {jobName: 'Edited'}));
       resumeRequest();
@@ -164,14 +164,14 @@ describe('a restore', () => {
 
   describe('of the oldest of 30 backups', () => {
     beforeEach(async () => {
-      const {store} = await launchPhone(server, buildData());
+      const {store} = await createSignedInStore(server, buildData());
       while (getServerBackups(server).length < 30) {
         await store.dispatch(createBackup());
       }
     });
 
     test('succeeds although an upload prunes that backup', async () => {
-      const {store} = await launchPhone(server, LOCAL_DATA);
+      const {store} = await createSignedInStore(server, LOCAL_DATA);
 
       await store.dispatch(restoreBackup(source));
 
@@ -179,7 +179,7 @@ describe('a restore', () => {
     });
 
     test('can be retried when it fails after the safety backup', async () => {
-      const {store, storage} = await launchPhone(server, LOCAL_DATA);
+      const {store, storage} = await createSignedInStore(server, LOCAL_DATA);
       storage.fault = {type: 'fail'};
       expect(await store.dispatch(restoreBackup(source))).toBe(false);
       storage.fault = null;

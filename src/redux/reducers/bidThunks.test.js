@@ -1,15 +1,15 @@
 import * as v from 'valibot';
+import {buildBid, buildSentBid, buildSettings, UNSENT_STATE} from '~dev/builders';
 import {bidSchema} from '~domain/schemas/bid';
-import {buildBid, buildSentBid, buildSettings, UNSENT_STATE} from '~test/builders';
-import {createTestStore} from '~test/createTestStore';
+import {createTestStore} from '~test/store/createTestStore';
 import {deleteBid, selectBid, selectBids, selectBidTotals} from './bidsSlice';
 import {
   createBid,
   duplicateBid,
   editBid,
-  undoBidSend,
   markBidSent,
   snoozeBid,
+  undoBidSend,
   updateBidPrices,
 } from './bidThunks';
 import {updateSettings} from './settingsSlice';

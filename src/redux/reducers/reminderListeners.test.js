@@ -1,20 +1,19 @@
+import {buildBid, buildData, buildOverdueBid, buildSentBid, UNSENT_STATE} from '~dev/builders';
 import {createFakeServices} from '~dev/fakes/createFakeServices';
-import {createStore} from '~redux/store';
-import {buildBid, buildData, buildSentBid, TEST_NOW, UNSENT_STATE} from '~test/builders';
+import {installFakeClock} from '~test/clock';
+import {createLoadedStore} from '~test/store/launchStore';
 import {deleteBid} from './bidsSlice';
-import {editBid, undoBidSend, markBidSent, setBidStatus, snoozeBid} from './bidThunks';
+import {editBid, markBidSent, setBidStatus, snoozeBid, undoBidSend} from './bidThunks';
 import {addReminderListeners} from './reminderListeners';
 import {reconcileReminders} from './reminderThunks';
 import {updateSettings} from './settingsSlice';
-import {loadStoredData, replaceStoredData} from './storageThunks';
+import {replaceStoredData} from './storageThunks';
 
-const OVERDUE_BID = buildSentBid({sentAt: '2027-02-22T15:00:00.000Z'});
+const OVERDUE_BID = buildOverdueBid();
 
-const setUpListeners = async bids => {
+const createListeningStore = async bids => {
   const services = createFakeServices();
-  const store = createStore(services);
-  await store.dispatch(loadStoredData());
-  await store.dispatch(replaceStoredData(buildData({bids})));
+  const store = await createLoadedStore({services, data: buildData({bids})});
   await store.dispatch(reconcileReminders());
   store.dispatch(addReminderListeners());
 
@@ -28,13 +27,11 @@ const setUpListeners = async bids => {
 const getFireTimes = notifications =>
   notifications.scheduled.map(({fireAt}) => new Date(fireAt).toISOString());
 
-beforeEach(() => {
-  jest.useFakeTimers({now: TEST_NOW});
-});
+beforeEach(installFakeClock);
 
 describe('the scheduled reminder', () => {
   test('is created by a send', async () => {
-    const {notifications, dispatchAndSettle} = await setUpListeners([buildBid()]);
+    const {notifications, dispatchAndSettle} = await createListeningStore([buildBid()]);
 
     await dispatchAndSettle(markBidSent('bid-1'));
 
@@ -42,7 +39,7 @@ describe('the scheduled reminder', () => {
   });
 
   test('is created again by Snooze', async () => {
-    const {notifications, dispatchAndSettle} = await setUpListeners([OVERDUE_BID]);
+    const {notifications, dispatchAndSettle} = await createListeningStore([OVERDUE_BID]);
     notifications.displayedIds = ['bid-1'];
 
     await dispatchAndSettle(snoozeBid('bid-1'));
@@ -56,7 +53,7 @@ describe('the scheduled reminder', () => {
     ['kept as a draft', undoBidSend('bid-1')],
     ['deleted', deleteBid('bid-1')],
   ])('is cancelled when its bid is %s', async (description, action) => {
-    const {notifications, dispatchAndSettle} = await setUpListeners([
+    const {notifications, dispatchAndSettle} = await createListeningStore([
       buildSentBid({stateBeforeSend: UNSENT_STATE}),
     ]);
 
@@ -66,7 +63,7 @@ describe('the scheduled reminder', () => {
   });
 
   test('moves with followUpDays', async () => {
-    const {notifications, dispatchAndSettle} = await setUpListeners([buildSentBid()]);
+    const {notifications, dispatchAndSettle} = await createListeningStore([buildSentBid()]);
 
     await dispatchAndSettle(updateSettings({followUpDays: 3}));
 
@@ -75,7 +72,7 @@ describe('the scheduled reminder', () => {
 
   test("takes the customer's new name", async () => {
     const bid = buildSentBid();
-    const {notifications, dispatchAndSettle} = await setUpListeners([bid]);
+    const {notifications, dispatchAndSettle} = await createListeningStore([bid]);
 
     await dispatchAndSettle(editBid('bid-1', {customer: {...bid.customer, name: 'Okafor'}}));
 
@@ -83,7 +80,7 @@ describe('the scheduled reminder', () => {
   });
 
   test('is replaced by those of a restore', async () => {
-    const {notifications, dispatchAndSettle} = await setUpListeners([buildSentBid()]);
+    const {notifications, dispatchAndSettle} = await createListeningStore([buildSentBid()]);
 
     await dispatchAndSettle(replaceStoredData(buildData({bids: [buildSentBid({number: 2})]})));
 
@@ -91,7 +88,7 @@ describe('the scheduled reminder', () => {
   });
 
   test('is not reconciled after an edit that cannot affect it', async () => {
-    const {notifications, dispatchAndSettle} = await setUpListeners([buildSentBid()]);
+    const {notifications, dispatchAndSettle} = await createListeningStore([buildSentBid()]);
     const getScheduled = jest.spyOn(notifications, 'getScheduled');
 
     await dispatchAndSettle(editBid('bid-1', {notes: 'Gate code 1234'}));
@@ -106,7 +103,7 @@ test.each([
   ['snoozed', snoozeBid('bid-1')],
   ['deleted', deleteBid('bid-1')],
 ])('the displayed reminder is removed when its bid is %s', async (description, action) => {
-  const {notifications, dispatchAndSettle} = await setUpListeners([OVERDUE_BID]);
+  const {notifications, dispatchAndSettle} = await createListeningStore([OVERDUE_BID]);
   notifications.displayedIds = ['bid-1'];
 
   await dispatchAndSettle(action);
@@ -124,7 +121,7 @@ test.each([
   ['is not requested after a restore without one', replaceStoredData(buildData()), 0],
   ['is left to the send flow when a draft is sent', markBidSent('bid-1'), 0],
 ])('permission %s', async (description, action, expectedRequestCount) => {
-  const {notifications, dispatchAndSettle} = await setUpListeners([buildBid()]);
+  const {notifications, dispatchAndSettle} = await createListeningStore([buildBid()]);
 
   await dispatchAndSettle(action);
 

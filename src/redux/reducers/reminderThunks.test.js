@@ -1,11 +1,12 @@
+import {buildBid, buildOverdueBid, buildSentBid, TEST_NOW} from '~dev/builders';
 import {createFakeServices} from '~dev/fakes/createFakeServices';
-import {buildBid, buildSentBid, TEST_NOW} from '~test/builders';
-import {createTestStore} from '~test/createTestStore';
+import {installFakeClock} from '~test/clock';
+import {createTestStore} from '~test/store/createTestStore';
 import {deleteBid} from './bidsSlice';
 import {reconcileReminders, requestReminderPermission} from './reminderThunks';
 
 const ACTIVE_BID = buildSentBid();
-const OVERDUE_BID = buildSentBid({number: 99, sentAt: '2027-02-22T15:00:00.000Z'});
+const OVERDUE_BID = buildOverdueBid({number: 99});
 const DELAYED_REMINDER = {id: 'bid-99', fireAt: Date.parse('2027-03-01T15:00:00.000Z')};
 
 // Each is sent a minute before the previous one, so bid-1 is due last.
@@ -13,20 +14,18 @@ const FIFTY_ONE_BIDS = Array.from({length: 51}, (_, index) =>
   buildSentBid({number: index + 1, sentAt: new Date(TEST_NOW - index * 60_000).toISOString()}),
 );
 
-const setUpStore = bids => {
+const createStoreWithBids = bids => {
   const services = createFakeServices();
   return {notifications: services.notifications, store: createTestStore({services, bids})};
 };
 
 const getScheduledIds = notifications => notifications.scheduled.map(({id}) => id);
 
-beforeEach(() => {
-  jest.useFakeTimers({now: TEST_NOW});
-});
+beforeEach(installFakeClock);
 
 describe('reconcileReminders', () => {
   test('schedules a reminder at the due time of an active bid', async () => {
-    const {notifications, store} = setUpStore([ACTIVE_BID]);
+    const {notifications, store} = createStoreWithBids([ACTIVE_BID]);
 
     await store.dispatch(reconcileReminders());
 
@@ -41,7 +40,7 @@ describe('reconcileReminders', () => {
   });
 
   test('schedules nothing for a draft, a decided or an overdue bid', async () => {
-    const {notifications, store} = setUpStore([
+    const {notifications, store} = createStoreWithBids([
       buildBid(),
       buildSentBid({number: 2, status: 'lost'}),
       OVERDUE_BID,
@@ -54,7 +53,7 @@ describe('reconcileReminders', () => {
   });
 
   test('schedules the earliest 50 due times', async () => {
-    const {notifications, store} = setUpStore(FIFTY_ONE_BIDS);
+    const {notifications, store} = createStoreWithBids(FIFTY_ONE_BIDS);
 
     await store.dispatch(reconcileReminders());
 
@@ -63,7 +62,7 @@ describe('reconcileReminders', () => {
   });
 
   test('schedules the 51st due time once there is room', async () => {
-    const {notifications, store} = setUpStore(FIFTY_ONE_BIDS);
+    const {notifications, store} = createStoreWithBids(FIFTY_ONE_BIDS);
     await store.dispatch(reconcileReminders());
     store.dispatch(deleteBid('bid-2'));
 
@@ -73,7 +72,7 @@ describe('reconcileReminders', () => {
   });
 
   test('does not reschedule an unchanged reminder', async () => {
-    const {notifications, store} = setUpStore([ACTIVE_BID]);
+    const {notifications, store} = createStoreWithBids([ACTIVE_BID]);
     await store.dispatch(reconcileReminders());
     const schedule = jest.spyOn(notifications, 'schedule');
 
@@ -83,7 +82,7 @@ describe('reconcileReminders', () => {
   });
 
   test('keeps a due reminder that the phone has not delivered yet', async () => {
-    const {notifications, store} = setUpStore([OVERDUE_BID]);
+    const {notifications, store} = createStoreWithBids([OVERDUE_BID]);
     notifications.scheduled = [DELAYED_REMINDER];
 
     await store.dispatch(reconcileReminders());
@@ -92,7 +91,7 @@ describe('reconcileReminders', () => {
   });
 
   test('keeps only the displayed reminders of overdue bids', async () => {
-    const {notifications, store} = setUpStore([ACTIVE_BID, OVERDUE_BID]);
+    const {notifications, store} = createStoreWithBids([ACTIVE_BID, OVERDUE_BID]);
     notifications.displayedIds = ['bid-1', 'bid-99', 'deleted-bid'];
 
     await store.dispatch(reconcileReminders());
@@ -101,7 +100,7 @@ describe('reconcileReminders', () => {
   });
 
   test('leaves no reminder for a bid that is deleted during a slow run', async () => {
-    const {notifications, store} = setUpStore([ACTIVE_BID]);
+    const {notifications, store} = createStoreWithBids([ACTIVE_BID]);
     const {schedule} = notifications;
     notifications.schedule = reminder =>
       new Promise(resolve => setTimeout(() => resolve(schedule(reminder)), 1000));
@@ -118,7 +117,7 @@ describe('reconcileReminders', () => {
   test.each(['getScheduled', 'getDisplayedIds', 'cancel', 'schedule'])(
     'continues after a failed call of %s',
     async method => {
-      const {notifications, store} = setUpStore([ACTIVE_BID, buildSentBid({number: 2})]);
+      const {notifications, store} = createStoreWithBids([ACTIVE_BID, buildSentBid({number: 2})]);
       notifications.displayedIds = ['deleted-bid'];
       jest.spyOn(notifications, method).mockRejectedValueOnce(new Error(`${method} failed`));
 
@@ -131,7 +130,7 @@ describe('reconcileReminders', () => {
 
 describe('requestReminderPermission', () => {
   test('schedules the reminders once permission is granted', async () => {
-    const {notifications, store} = setUpStore([ACTIVE_BID]);
+    const {notifications, store} = createStoreWithBids([ACTIVE_BID]);
 
     await store.dispatch(requestReminderPermission());
 
@@ -139,7 +138,7 @@ describe('requestReminderPermission', () => {
   });
 
   test('does not ask again after a denial', async () => {
-    const {notifications, store} = setUpStore([]);
+    const {notifications, store} = createStoreWithBids([]);
     notifications.permission = 'denied';
 
     await store.dispatch(requestReminderPermission());
@@ -148,7 +147,7 @@ describe('requestReminderPermission', () => {
   });
 
   test('resolves when the request fails', async () => {
-    const {notifications, store} = setUpStore([]);
+    const {notifications, store} = createStoreWithBids([]);
     jest.spyOn(notifications, 'requestPermission').mockRejectedValue(new Error('No activity'));
 
     await expect(store.dispatch(requestReminderPermission())).resolves.toBeUndefined();

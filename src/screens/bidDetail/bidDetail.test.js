@@ -1,72 +1,12 @@
 import {screen} from '@testing-library/react-native';
-import {SAMPLE_JOB} from '~dev/sampleData';
-import {pressButtons, renderBidDetail} from '~test/bidDetailActions';
-import {buildBid, buildSection} from '~test/builders';
-import {renderApp} from '~test/renderApp';
-import {fillField, pressButton} from '~test/userActions';
-
-const getHeading = name => screen.getByRole('heading', {name});
-
-describe('the bid form', () => {
-  test('stores every field without surrounding spaces', async () => {
-    const {store} = await renderApp({bids: [buildBid()]});
-    await pressButton('New Bid');
-    await fillField('Customer name', ' Okafor ');
-    await fillField('Phone', '614 555 0101');
-    await fillField('Email', 'okafor@example.com ');
-    await fillField('Job name', 'Patio');
-    await fillField('Site address', '9 Elm St');
-    await fillField('Note to customer', 'Starts Monday');
-    await fillField('Private notes', 'Gate code 4412');
-
-    await pressButton('Save');
-
-    expect(Object.values(store.getState().bids.entities).at(-1)).toMatchObject({
-      customer: {
-        name: 'Okafor',
-        phone: '614 555 0101',
-        email: 'okafor@example.com',
-        siteAddress: '9 Elm St',
-      },
-      jobName: 'Patio',
-      customerNote: 'Starts Monday',
-      notes: 'Gate code 4412',
-    });
-  });
-
-  test('is replaced by the new bid, so Back returns to the list', async () => {
-    await renderApp({bids: [buildBid()]});
-    await pressButton('New Bid');
-    await fillField('Customer name', 'Okafor');
-
-    await pressButtons('Save', 'Back');
-
-    expect(screen.getByRole('button', {name: /^Alvarez/})).toBeOnTheScreen();
-  });
-
-  test('blocks Save for an incomplete email', async () => {
-    await renderBidDetail(buildBid());
-    await pressButton('Edit customer');
-
-    await fillField('Email', 'alvarez@');
-
-    expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled();
-  });
-
-  test('shows an edit on Bid Detail', async () => {
-    await renderBidDetail(buildBid());
-    await pressButtons('More actions', 'Edit details');
-    await fillField('Private notes', 'Gate code 4412');
-
-    await pressButton('Save');
-
-    expect(screen.getByText('Gate code 4412')).toBeOnTheScreen();
-  });
-});
+import {buildBid, buildSection} from '~dev/builders';
+import {SAMPLE_BID} from '~dev/sampleJob';
+import {renderBidDetail} from '~test/actions/bids';
+import {fillField, getButton, getHeading, pressButton, pressButtons} from '~test/actions/controls';
 
 describe('the estimate', () => {
   test('shows the total and metrics of a job', async () => {
-    await renderBidDetail(buildBid(SAMPLE_JOB));
+    await renderBidDetail(SAMPLE_BID);
 
     expect(getHeading('$16,663.90')).toBeOnTheScreen();
     expect(screen.getByLabelText('$14.11 per ft²')).toBeOnTheScreen();
@@ -75,7 +15,7 @@ describe('the estimate', () => {
   });
 
   test('expands a category to its lines', async () => {
-    await renderBidDetail(buildBid(SAMPLE_JOB));
+    await renderBidDetail(SAMPLE_BID);
 
     await pressButton('Rebar, 77 sticks, $1,003.00');
 
@@ -117,7 +57,7 @@ describe('the estimate', () => {
 
     await pressButton('Save');
 
-    expect(screen.getByRole('button', {name: expectedName})).toBeOnTheScreen();
+    expect(getButton(expectedName)).toBeOnTheScreen();
   });
 });
 
@@ -197,15 +137,15 @@ test('shows the total of a markup before it is saved', async () => {
   expect(screen.getByLabelText('Total, $5,067.82')).toBeOnTheScreen();
 });
 
-test('opens the dialer, messages, mail and the map for the customer', async () => {
-  const {services} = await renderBidDetail(buildBid(SAMPLE_JOB));
+test.each([
+  ['Call Alvarez', 'openDialer', '(614) 555-0177'],
+  ['Text Alvarez', 'openSms', '(614) 555-0177'],
+  ['Email Alvarez', 'openMail', 'alvarez@example.com'],
+  [/^Map/, 'openMap', '118 Birch Lane, Columbus, OH'],
+])('%s calls %s with %s', async (name, method, target) => {
+  const {services} = await renderBidDetail(SAMPLE_BID);
 
-  await pressButtons('Call Alvarez', 'Text Alvarez', 'Email Alvarez', /^Map/);
+  await pressButton(name);
 
-  expect(services.links.opened).toEqual([
-    {method: 'openDialer', target: '(614) 555-0177'},
-    {method: 'openSms', target: '(614) 555-0177'},
-    {method: 'openMail', target: 'alvarez@example.com'},
-    {method: 'openMap', target: '118 Birch Lane, Columbus, OH'},
-  ]);
+  expect(services.links.opened).toEqual([{method, target}]);
 });

@@ -1,15 +1,13 @@
 import {screen} from '@testing-library/react-native';
+import {buildBid, buildLineItem, buildOverdueBid, buildSentBid, UNSENT_STATE} from '~dev/builders';
 import {selectBids} from '~redux/reducers/bidsSlice';
-import {pressButtons, renderBidDetail} from '~test/bidDetailActions';
-import {buildBid, buildLineItem, buildSentBid, UNSENT_STATE} from '~test/builders';
+import {renderBidDetail} from '~test/actions/bids';
+import {fillField, getHeading, pressButton, pressButtons} from '~test/actions/controls';
+import {expireTrial} from '~test/clock';
 import {renderApp} from '~test/renderApp';
-import {fillField, pressButton} from '~test/userActions';
-
-const expireTrial = () => jest.setSystemTime(new Date('2027-03-20T15:00:00.000Z'));
 
 describe('without an entitlement', () => {
-  const ACTIVE_BID = buildSentBid({
-    sentAt: '2027-02-22T15:00:00.000Z',
+  const ACTIVE_BID = buildOverdueBid({
     sentTotalCents: 300000,
     stateBeforeSend: UNSENT_STATE,
     lineItems: [buildLineItem()],
@@ -42,7 +40,7 @@ describe('without an entitlement', () => {
 
     await pressButtons(...names);
 
-    expect(screen.getByRole('heading', {name: 'Your free trial has ended'})).toBeOnTheScreen();
+    expect(getHeading('Your free trial has ended')).toBeOnTheScreen();
     expect(selectBids(store.getState())).toEqual([bid]);
   });
 

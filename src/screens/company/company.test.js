@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
+import {buildProfile} from '~dev/builders';
 import {SAMPLE_IMAGE_URI} from '~dev/fakes/sampleImage';
-import {buildProfile} from '~test/builders';
-import {launchApp, relaunchApp, renderApp} from '~test/renderApp';
-import {fillField, openSetting, pressButton} from '~test/userActions';
+import {fillField, getButton, openSetting, pressButton} from '~test/actions/controls';
+import {relaunchApp, renderApp, renderAppFromStorage} from '~test/renderApp';
 
 const PROFILE_WITH_LOGO = buildProfile({
   logoLocalUri: SAMPLE_IMAGE_URI,
@@ -11,15 +11,15 @@ const PROFILE_WITH_LOGO = buildProfile({
 
 describe('Onboarding', () => {
   test('says that the company name is missing, without marking the untouched field', async () => {
-    await launchApp();
+    await renderAppFromStorage();
 
-    expect(screen.getByRole('button', {name: 'Continue'})).toBeDisabled();
+    expect(getButton('Continue')).toBeDisabled();
     expect(screen.getByText('Still needed: company name')).toBeOnTheScreen();
     expect(screen.queryByText('Enter a name')).not.toBeOnTheScreen();
   });
 
   test('marks a name of only spaces', async () => {
-    await launchApp();
+    await renderAppFromStorage();
 
     await fillField('Company name', '  ');
 
@@ -27,7 +27,7 @@ describe('Onboarding', () => {
   });
 
   test('keeps the profile and its logo across a relaunch', async () => {
-    const {services} = await launchApp();
+    const {services} = await renderAppFromStorage();
     await fillField('Company name', ' A & B Concrete ');
     await pressButton('Add your logo');
     await pressButton('Continue');
@@ -52,14 +52,19 @@ describe('Company profile', () => {
     expect(screen.getByLabelText('Company logo')).toBeOnTheScreen();
   });
 
-  test('explains a picture that is no PNG or JPEG', async () => {
+  test.each([
+    ['denied', "Allow Bullfloat to use your photos in your phone's settings."],
+    ['unsupported', 'Choose a PNG or JPEG picture.'],
+    ['too_large', 'That picture is too large. Choose a smaller one.'],
+    ['failed', "That picture couldn't be opened. Try another."],
+  ])('explains the picker error %s', async (errorCode, expectedMessage) => {
     const {services} = await renderApp();
-    services.imagePicker.result = 'unsupported';
+    services.imagePicker.result = errorCode;
     await openSetting('Company profile');
 
     await pressButton('Add your logo');
 
-    expect(screen.getByText('Choose a PNG or JPEG picture.')).toBeOnTheScreen();
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
   test('drops the uploaded copy of a removed logo', async () => {

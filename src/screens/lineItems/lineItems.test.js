@@ -1,22 +1,28 @@
 import {screen} from '@testing-library/react-native';
-import {pressButtons, renderBidDetail} from '~test/bidDetailActions';
-import {buildBid, buildLineItem} from '~test/builders';
+import {buildBid, buildLineItem} from '~dev/builders';
+import {renderBidDetail} from '~test/actions/bids';
+import {
+  fillField,
+  getButton,
+  getHeading,
+  openSetting,
+  pressButton,
+  pressButtons,
+  pressControl,
+} from '~test/actions/controls';
 import {renderApp} from '~test/renderApp';
-import {fillField, openSetting, pressButton, pressControl} from '~test/userActions';
 
 const PUMP = {id: 'pump', name: 'Pump', unit: 'day', unitCostCents: 90000};
-const WITH_PUMP = {settings: {savedLineItems: [PUMP]}};
-
-const getButton = name => screen.getByRole('button', {name});
+const PUMP_OPTIONS = {settings: {savedLineItems: [PUMP]}};
 
 const openNewLineItem = async (bid = buildBid()) => {
-  const app = await renderBidDetail(bid, WITH_PUMP);
+  const app = await renderBidDetail(bid, PUMP_OPTIONS);
   await pressButton('Add Extra');
   return app;
 };
 
 const openSavedLineItems = async () => {
-  await renderApp(WITH_PUMP);
+  await renderApp(PUMP_OPTIONS);
   await openSetting('Saved extras');
 };
 
@@ -84,7 +90,7 @@ describe('the line item editor', () => {
 
     await pressButtons(/^City permit/, 'More actions', 'Delete', 'Delete extra');
 
-    expect(screen.getByRole('heading', {name: '$3,420.78'})).toBeOnTheScreen();
+    expect(getHeading('$3,420.78')).toBeOnTheScreen();
   });
 
   test('cannot be opened for a 101st line item', async () => {
@@ -98,6 +104,19 @@ describe('the line item editor', () => {
 });
 
 describe('Saved extras', () => {
+  test.each([
+    'Concrete pump, $900.00 per day',
+    'Skid steer, $600.00 per day',
+    'Power buggy, $175.00 per day',
+    'Permit, $150.00 each',
+  ])('starts with %s', async expectedName => {
+    await renderApp();
+
+    await openSetting('Saved extras');
+
+    expect(getButton(expectedName)).toBeOnTheScreen();
+  });
+
   test('adds one', async () => {
     await openSavedLineItems();
     await pressButton('Add Extra');

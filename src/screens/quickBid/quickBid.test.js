@@ -1,22 +1,24 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
+import {EXPIRED_TRIAL} from '~dev/builders';
 import {selectBids} from '~redux/reducers/bidsSlice';
-import {buildEntitlement} from '~test/builders';
+import {
+  fillField,
+  getButton,
+  openSetting,
+  openTab,
+  pressButton,
+  pressControl,
+  selectOption,
+} from '~test/actions/controls';
 import {renderApp} from '~test/renderApp';
-import {fillField, openSetting, openTab, pressButton, pressControl} from '~test/userActions';
 
-/** Opens the tab and enters 20 × 20 ft, which takes a user three taps. */
+/** Opens the tab and enters 20 × 20 ft. Each line is one tap; focusing a field counts. */
 const renderQuickBid = async data => {
   const app = await renderApp(data);
   await openTab('Quick Bid');
   await fillField('Length, feet', '20');
   await fillField('Width, feet', '20');
   return app;
-};
-
-const selectJobType = async rateId => {
-  await pressButton(/^Job type/);
-  fireEvent(screen.getAllByLabelText('Job type').at(-1), 'valueChange', rateId);
-  await pressButton('Done');
 };
 
 const convertToBid = async () => {
@@ -26,7 +28,7 @@ const convertToBid = async () => {
 };
 
 describe('the price', () => {
-  test('follows from the size and the first job type', async () => {
+  test('is shown after 3 taps from launch, for the first job type', async () => {
     await renderQuickBid();
 
     expect(screen.getByText('$4,000.00')).toBeOnTheScreen();
@@ -45,7 +47,7 @@ describe('the price', () => {
     await renderQuickBid();
     await fillField('Price', '8');
 
-    await selectJobType('stamped');
+    await selectOption('Job type', 'stamped');
 
     expect(screen.getByText('$7,200.00')).toBeOnTheScreen();
   });
@@ -56,7 +58,7 @@ describe('the price', () => {
     await fillField('Width, feet', '20x30');
 
     expect(screen.queryByText(/\$\d/)).not.toBeOnTheScreen();
-    expect(screen.getByRole('button', {name: 'Convert to Bid'})).toBeDisabled();
+    expect(getButton('Convert to Bid')).toBeDisabled();
   });
 
   test('says when it is the minimum job charge', async () => {
@@ -75,7 +77,7 @@ describe('the price', () => {
 
 test("Clear empties the size and restores the job type's rate", async () => {
   await renderQuickBid();
-  await selectJobType('patio');
+  await selectOption('Job type', 'patio');
   await fillField('Price', '8');
 
   await pressButton('Clear');
@@ -89,7 +91,7 @@ describe('Convert to Bid', () => {
   test("keeps the sides, the price and the job type's name and add-ons", async () => {
     const {store} = await renderQuickBid();
     await fillField('Width, feet', '12');
-    await selectJobType('stamped');
+    await selectOption('Job type', 'stamped');
 
     await convertToBid();
 
@@ -115,11 +117,11 @@ describe('Convert to Bid', () => {
   });
 
   test('opens the Paywall without a subscription', async () => {
-    await renderQuickBid({entitlement: buildEntitlement({expiresAt: '2027-03-01T00:00:00.000Z'})});
+    await renderQuickBid({entitlement: EXPIRED_TRIAL});
 
     await pressButton('Convert to Bid');
 
-    expect(screen.getByRole('button', {name: 'Restore Purchases'})).toBeOnTheScreen();
+    expect(getButton('Restore Purchases')).toBeOnTheScreen();
   });
 });
 
@@ -149,9 +151,7 @@ describe('Quick Bid rates', () => {
     await pressControl('checkbox', 'Sealer');
     await pressButton('Save');
 
-    expect(
-      screen.getByRole('button', {name: 'Pool deck, $14.50 per ft² · Sealer'}),
-    ).toBeOnTheScreen();
+    expect(getButton('Pool deck, $14.50 per ft² · Sealer')).toBeOnTheScreen();
   });
 
   test('refuses the name of another job type', async () => {
@@ -170,17 +170,17 @@ describe('Quick Bid rates', () => {
 
     await returnToQuickBid();
 
-    expect(screen.getByRole('button', {name: 'Job type, Apron'})).toBeOnTheScreen();
+    expect(getButton('Job type, Apron')).toBeOnTheScreen();
     expect(screen.getByText('$4,900.00')).toBeOnTheScreen();
   });
 
-  test('the tab moves on from a deleted job type', async () => {
+  test('the tab selects the next job type after a deletion', async () => {
     await openRateEditor(/^Driveway/);
     await deleteRate();
 
     await returnToQuickBid();
 
-    expect(screen.getByRole('button', {name: 'Job type, Patio'})).toBeOnTheScreen();
+    expect(getButton('Job type, Patio')).toBeOnTheScreen();
     expect(screen.getByText('$4,400.00')).toBeOnTheScreen();
   });
 

@@ -1,10 +1,15 @@
 import {screen} from '@testing-library/react-native';
-import {pressButtons} from '~test/bidDetailActions';
-import {buildBid, buildSection} from '~test/builders';
-import {fillFields, openNewSection, openSlab} from '~test/sectionActions';
-import {fillField, pressButton, pressControl} from '~test/userActions';
-
-const selectMenuItem = label => pressButtons('More actions', label);
+import {buildBid, buildSection} from '~dev/builders';
+import {
+  fillField,
+  fillFields,
+  getHeading,
+  pressButton,
+  pressControl,
+  selectMenuItem,
+} from '~test/actions/controls';
+import {openNewSection, openSlab} from '~test/actions/sections';
+import {expireTrial} from '~test/clock';
 
 const saveAsTemplate = async name => {
   await selectMenuItem('Save as template');
@@ -25,6 +30,7 @@ test('changes nothing when an untouched section is saved', async () => {
 
   await pressButton('Save');
 
+  expect(getHeading('Alvarez')).toBeOnTheScreen();
   expect(getBid()).toEqual(buildBid({priceOverrideCents: 300000}));
 });
 
@@ -40,10 +46,11 @@ test('asks before discarding an edit', async () => {
 test('saves nothing once the trial has ended', async () => {
   const {getBid} = await openSlab();
   await fillField('Width, feet', '21');
-  jest.setSystemTime(new Date('2027-04-01T15:00:00.000Z'));
+  expireTrial();
 
   await pressButton('Save');
 
+  expect(getHeading('Your free trial has ended')).toBeOnTheScreen();
   expect(getBid().sections[0].widthFt).toBe(20);
 });
 
@@ -63,7 +70,7 @@ test.each([
   });
 });
 
-test('keeps the edit on screen when the question about the price is dismissed', async () => {
+test('keeps the edit on screen when the price override confirmation is dismissed', async () => {
   await openSlab({priceOverrideCents: 300000});
   await fillField('Width, feet', '25');
 

@@ -1,15 +1,19 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {useKeyboardState} from 'react-native-keyboard-controller';
 import SectionThumbnail from '~components/SectionThumbnail';
-import {buildSection} from '~test/builders';
-import {fillFields, getSaveButton, openNewSection, openSlab} from '~test/sectionActions';
-import {fillField, pressButton, pressControl} from '~test/userActions';
+import {buildSection} from '~dev/builders';
+import {
+  fillField,
+  fillFields,
+  getButton,
+  pressButton,
+  pressControl,
+  selectOption,
+  setKeyboardVisible,
+} from '~test/actions/controls';
+import {openNewSection, openSlab} from '~test/actions/sections';
 import SectionEditorFooter from './SectionEditorFooter';
 
 const OVERALL_SIDES = {'Overall length, feet': '44', 'Overall width, feet': '28'};
-
-const setKeyboardVisible = isVisible =>
-  useKeyboardState.mockImplementation(selector => selector({isVisible}));
 
 beforeEach(() => {
   setKeyboardVisible(false);
@@ -90,9 +94,7 @@ test('saves the bar size of a thickened edge without a grid', async () => {
   const {getBid} = await openSlab();
   await pressControl('switch', 'Thickened edge');
 
-  await pressButton('Bar size, #4');
-  fireEvent(screen.getAllByLabelText('Bar size').at(-1), 'valueChange', '#5');
-  await pressButton('Done');
+  await selectOption('Bar size', '#5');
   await pressButton('Save');
 
   expect(getBid().sections[0].rebar).toEqual({enabled: false, barSize: '#5', spacingIn: 18});
@@ -136,7 +138,7 @@ test('enables Save when only another kind has an invalid field', async () => {
 
   await pressControl('radio', 'Flatwork');
 
-  expect(getSaveButton()).toBeEnabled();
+  expect(getButton('Save')).toBeEnabled();
 });
 
 test('shows the default joint spacing of the typed thickness', async () => {

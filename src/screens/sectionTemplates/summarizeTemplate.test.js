@@ -1,5 +1,5 @@
+import {buildSection} from '~dev/builders';
 import {getTemplateOptions} from '~domain/sections';
-import {buildSection} from '~test/builders';
 import {FOOTING, STEPS, WALL} from '~test/estimate/sampleSections';
 import {summarizeTemplate} from './summarizeTemplate';
 

@@ -1,8 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {TextInput} from 'react-native';
 import {DEFAULT_RATES} from '~domain/estimate';
+import {fillField, getButton, getHeading, openSetting, pressButton} from '~test/actions/controls';
 import {renderApp} from '~test/renderApp';
-import {fillField, openSetting, pressButton} from '~test/userActions';
 
 const CUSTOM_RATES = {
   concretePerYdCents: 20000,
@@ -56,7 +56,7 @@ describe('Unit prices', () => {
 
     expect(screen.getByText('Enter $0 to $100,000')).toBeOnTheScreen();
     expect(screen.getByText('Needs fixing: ready-mix')).toBeOnTheScreen();
-    expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled();
+    expect(getButton('Save')).toBeDisabled();
   });
 
   test('calls the prices starting values until they are saved', async () => {
@@ -91,7 +91,7 @@ describe('Production rates', () => {
 
     await fillField('Set forms', '0');
 
-    expect(screen.getByRole('button', {name: 'Save'})).toBeDisabled();
+    expect(getButton('Save')).toBeDisabled();
   });
 
   test('resets the production rates and keeps the prices', async () => {
@@ -132,7 +132,7 @@ describe('leaving a form', () => {
 
     await pressButton('Back');
 
-    expect(screen.getByRole('heading', {name: 'Settings'})).toBeOnTheScreen();
+    expect(getHeading('Settings')).toBeOnTheScreen();
   });
 
   test('keeps the input when the user keeps editing', async () => {

@@ -3,16 +3,21 @@ import {createFakeServices} from '~dev/fakes/createFakeServices';
 import {createFakeStorage} from '~dev/fakes/createFakeStorage';
 import {FORMAT_VERSION} from '~domain/migrations';
 import {editBid} from '~redux/reducers/bidThunks';
-import {DRAFT_BID_ID, FORMAT_1_ROWS} from '~test/fixtures/format1';
-import {advanceTime, launchApp, setAppState} from '~test/renderApp';
-import {fillField, openSetting, pressButton} from '~test/userActions';
-
-const DRAFT_KEY = `data/1/bid/${DRAFT_BID_ID}`;
+import {
+  fillField,
+  getButton,
+  getHeading,
+  openSetting,
+  openTab,
+  pressButton,
+} from '~test/actions/controls';
+import {DRAFT_BID_ID, DRAFT_KEY, FORMAT_1_ROWS} from '~test/fixtures/format1';
+import {advanceTime, renderAppFromStorage, setAppState} from '~test/renderApp';
 
 const launchOnStorage = async ({changedRows, fault = null} = {}) => {
   const storage = createFakeStorage({rows: {...FORMAT_1_ROWS, ...changedRows}});
   storage.fault = fault;
-  const {services, store} = await launchApp(createFakeServices({storage}));
+  const {services, store} = await renderAppFromStorage(createFakeServices({storage}));
   return {splash: services.splash, storage, store};
 };
 
@@ -34,7 +39,7 @@ describe('the splash', () => {
     expect(splash.isVisible).toBe(false);
   });
 
-  test('gives way to a progress indicator after 3 s', async () => {
+  test('is replaced by a progress indicator after 3 s', async () => {
     const {splash} = await launchOnStorage({fault: {type: 'hang'}});
     expect(splash.isVisible).toBe(true);
 
@@ -77,7 +82,7 @@ describe('after a failed load', () => {
     await pressButton('Start empty');
     await pressButton('Start with no bids');
 
-    expect(screen.getByRole('button', {name: 'Restore from a backup'})).toBeOnTheScreen();
+    expect(getButton('Restore from a backup')).toBeOnTheScreen();
   });
 
   test('Start empty says when it cannot write', async () => {
@@ -95,17 +100,26 @@ test('asks for an update when a newer app saved the data', async () => {
 
   await launchOnStorage({changedRows: {'data/1/manifest': manifest}});
 
-  expect(screen.getByRole('heading', {name: 'Update Bullfloat'})).toBeOnTheScreen();
+  expect(getHeading('Update Bullfloat')).toBeOnTheScreen();
 });
 
 test('reports an unreadable bid until the notice is dismissed', async () => {
   await launchOnStorage({changedRows: {[DRAFT_KEY]: '{'}});
   expect(screen.getByText("1 bid didn't open")).toBeOnTheScreen();
 
-  await openSetting('Company profile');
+  // The Bids tab has a second Dismiss, on its backup prompt.
+  await openTab('Settings');
   await pressButton('Dismiss');
 
   expect(screen.queryByText("1 bid didn't open")).not.toBeOnTheScreen();
+});
+
+test('keeps the notice of an unreadable bid on another screen', async () => {
+  await launchOnStorage({changedRows: {[DRAFT_KEY]: '{'}});
+
+  await openSetting('Company profile');
+
+  expect(screen.getByText("1 bid didn't open")).toBeOnTheScreen();
 });
 
 test('stores an edit as soon as the app leaves the foreground', async () => {

@@ -1,8 +1,15 @@
 import {screen} from '@testing-library/react-native';
+import {buildEntitlement} from '~dev/builders';
 import {NO_ENTITLEMENT} from '~domain/subscription/entitlement';
-import {buildEntitlement} from '~test/builders';
+import {
+  getButton,
+  getHeading,
+  openSetting,
+  openTab,
+  pressButton,
+  pressControl,
+} from '~test/actions/controls';
 import {relaunchApp, renderApp, setAppState} from '~test/renderApp';
-import {openSetting, openTab, pressButton, pressControl} from '~test/userActions';
 
 const openPaywall = async () => {
   await openSetting('Subscription');
@@ -28,7 +35,7 @@ describe('the offer', () => {
     await renderPaywall(buildEntitlement({active: false}));
 
     expect(screen.getByText('Your free trial has ended')).toBeOnTheScreen();
-    expect(screen.getByRole('button', {name: 'Subscribe'})).toBeOnTheScreen();
+    expect(getButton('Subscribe')).toBeOnTheScreen();
   });
 
   test('says that a paid plan has expired', async () => {
@@ -52,7 +59,7 @@ describe('the offer', () => {
 
     await pressButton('Close');
 
-    expect(screen.getByRole('heading', {name: 'No subscription'})).toBeOnTheScreen();
+    expect(getHeading('No subscription')).toBeOnTheScreen();
   });
 });
 
@@ -102,7 +109,7 @@ describe('a purchase', () => {
 
     await pressButton('Start free trial');
 
-    expect(screen.getByRole('heading', {name: 'Free trial, 7 days left'})).toBeOnTheScreen();
+    expect(getHeading('Free trial, 7 days left')).toBeOnTheScreen();
   });
 
   test('changes nothing offline', async () => {
@@ -143,7 +150,7 @@ describe('Restore Purchases', () => {
 
     await pressButton('Restore Purchases');
 
-    expect(screen.getByRole('heading', {name: 'Subscribed'})).toBeOnTheScreen();
+    expect(getHeading('Subscribed')).toBeOnTheScreen();
   });
 });
 

@@ -1,7 +1,7 @@
 import {blobTransport} from '~dev/fakes/blobTransport';
 import {createFakeCredentials} from '~dev/fakes/createFakeCredentials';
 import {SAMPLE_IMAGE_URI} from '~dev/fakes/sampleImage';
-import {setUpFakeServer} from '~test/backupPhones';
+import {setUpFakeServer} from '~test/fakeServer';
 import {createApiClient} from './createApiClient';
 
 const EMAIL = 'owner@example.com';
@@ -82,7 +82,7 @@ test.each(['unauthorized', 'not_found'])('recognizes %s in a logo download', asy
   await expect(api.getLogo(LOGO_PATH)).rejects.toMatchObject({code});
 });
 
-test('passes on the wait of a 429', async () => {
+test('returns retryAfterSeconds of a 429', async () => {
   server.refuseRequest('requestCode', 'email_locked', {retryAfterSeconds: 840});
 
   await expect(api.requestCode({email: EMAIL})).rejects.toMatchObject({retryAfterSeconds: 840});

@@ -11,7 +11,7 @@ const mockPickedImage = ({signature, type, byteCount = 12}) => {
   launchImageLibrary.mockResolvedValue({assets: [{type, base64: bytes.toString('base64')}]});
 };
 
-test('returns the image itself, not the path of a temporary file', async () => {
+test("returns the image's data, which stays valid when the picker's file is removed", async () => {
   mockPickedImage({signature: PNG_SIGNATURE, type: 'image/png'});
 
   expect(await imagePicker.pickLogo()).toBe('data:image/png;base64,iVBORw0KGgoAAAAA');

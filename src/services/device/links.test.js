@@ -2,6 +2,7 @@ import {Linking, Platform} from 'react-native';
 import {links} from './links';
 
 beforeEach(() => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
   Linking.openURL.mockResolvedValue(true);
 });
 

@@ -33,7 +33,6 @@ const EXPECTED_TEXT_CONTENT = {
 };
 
 const mockPlatform = platform => {
-  jest.clearAllMocks();
   jest.replaceProperty(Platform, 'OS', platform);
   Linking.canOpenURL.mockResolvedValue(true);
   Share.shareSingle.mockResolvedValue({success: platform === 'android'});

@@ -6,15 +6,21 @@ import {
   replaceStoredData,
   startWithEmptyData,
 } from '~redux/reducers/storageThunks';
-import {DRAFT_BID_ID, FORMAT_1_DATA, FORMAT_1_ROWS, SENT_BID_ID} from '~test/fixtures/format1';
+import {installFakeClock} from '~test/clock';
+import {
+  DRAFT_BID_ID,
+  DRAFT_KEY,
+  FORMAT_1_DATA,
+  FORMAT_1_ROWS,
+  SENT_BID_ID,
+} from '~test/fixtures/format1';
 import {
   createUnloadedStore,
   getDataAfterRelaunch,
   getUserData,
   launchStore,
-} from '~test/launchStore';
+} from '~test/store/launchStore';
 
-const DRAFT_KEY = `data/1/bid/${DRAFT_BID_ID}`;
 const OVERSIZED_TEXT = 'x'.repeat(2_200_000);
 const NEW_BID = {customer: {name: 'Priya Nair'}};
 
@@ -27,7 +33,7 @@ const NEWER_ROWS = {
   'data/1/projects': '[]',
 };
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(installFakeClock);
 
 describe('a successful load', () => {
   test('starts without a profile or bids on a first launch', async () => {
@@ -152,7 +158,7 @@ describe.each([
     expect(storage.rows).toEqual(rows);
   });
 
-  test('gives way to the bids created after starting empty', async () => {
+  test('is superseded by the bids created after starting empty', async () => {
     const {store, storage} = await launchStore(rows);
 
     await store.dispatch(startWithEmptyData());

@@ -4,11 +4,11 @@ import {deleteBid} from '~redux/reducers/bidsSlice';
 import {createBid, editBid} from '~redux/reducers/bidThunks';
 import {saveProfile} from '~redux/reducers/companyProfileSlice';
 import {flushStorage} from '~redux/reducers/storageThunks';
-import {applyEdit, editSequenceArbitrary} from '~test/editSequences';
-import {DRAFT_BID_ID, FORMAT_1_DATA, FORMAT_1_ROWS} from '~test/fixtures/format1';
-import {getDataAfterRelaunch, getUserData, launchStore} from '~test/launchStore';
+import {installFakeClock} from '~test/clock';
+import {DRAFT_BID_ID, DRAFT_KEY, FORMAT_1_DATA, FORMAT_1_ROWS} from '~test/fixtures/format1';
+import {applyEdit, editSequenceArbitrary} from '~test/store/editSequences';
+import {getDataAfterRelaunch, getUserData, launchStore} from '~test/store/launchStore';
 
-const DRAFT_KEY = `data/1/bid/${DRAFT_BID_ID}`;
 const NEW_BID = {customer: {name: 'Priya Nair'}};
 
 let store;
@@ -23,7 +23,7 @@ const dispatchAndSave = async action => {
 const getDraftAfterRelaunch = async () => (await getDataAfterRelaunch(storage)).bids[0];
 
 beforeEach(async () => {
-  jest.useFakeTimers();
+  installFakeClock();
   ({store, storage} = await launchStore(FORMAT_1_ROWS));
 });
 
@@ -173,6 +173,6 @@ test('gives the same data after any edits, slow or failed writes, and a relaunch
 
       expect(await getDataAfterRelaunch(storage)).toEqual(getUserData(store));
     }),
-    {seed: 1, numRuns: 100},
+    {numRuns: 100},
   );
 });

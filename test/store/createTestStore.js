@@ -1,8 +1,8 @@
 import {configureStore} from '@reduxjs/toolkit';
+import {buildData} from '~dev/builders';
 import {createFakeServices} from '~dev/fakes/createFakeServices';
 import {createSlices} from '~redux/store/createSlices';
 import rootReducer from '~redux/store/rootReducer';
-import {buildData} from './builders';
 
 /** A store without persistence. `data` is the argument of `buildData`. */
 export const createTestStore = ({services = createFakeServices(), ...data} = {}) =>

@@ -1,5 +1,6 @@
+import {createFakeServices} from '~dev/fakes/createFakeServices';
 import {createFakeStorage} from '~dev/fakes/createFakeStorage';
-import {loadStoredData} from '~redux/reducers/storageThunks';
+import {loadStoredData, replaceStoredData} from '~redux/reducers/storageThunks';
 import {createStore} from '~redux/store';
 
 /** A store on a copy of `rows`, as at a launch, before anything is loaded. */
@@ -14,6 +15,16 @@ export const launchStore = async rows => {
   await store.dispatch(loadStoredData());
   storage.calls = [];
   return {storage, store};
+};
+
+/** A store on `services` that has stored `data`, or is a fresh install without it. */
+export const createLoadedStore = async ({services = createFakeServices(), data}) => {
+  const store = createStore(services);
+  await store.dispatch(loadStoredData());
+  if (data) {
+    await store.dispatch(replaceStoredData(data));
+  }
+  return store;
 };
 
 /** Returns {profile, settings, bids}, with the bids in the order of their numbers. */

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
+import {fillField, openSetting, pressButton} from '~test/actions/controls';
 import {renderApp} from '~test/renderApp';
-import {fillField, openSetting, pressButton} from '~test/userActions';
 
 const openTemplates = async settings => {
   const {store} = await renderApp({settings});

@@ -1,8 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {renderBidDetail} from '~test/bidDetailActions';
-import {buildBid, buildSentBid} from '~test/builders';
-import {fillFields} from '~test/sectionActions';
-import {pressButton} from '~test/userActions';
+import {buildBid, buildSentBid} from '~dev/builders';
+import {renderBidDetail} from '~test/actions/bids';
+import {fillFields, pressButton} from '~test/actions/controls';
 
 const openMaterialList = async (bid = buildBid(), appOptions) => {
   const app = await renderBidDetail(bid, appOptions);

@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {createFakeServices} from '~dev/fakes/createFakeServices';
-import {openBackupFromOnboarding, requestCode, waitForText} from '~test/backupActions';
-import {ACCOUNT_EMAIL, setUpFakeServer} from '~test/backupPhones';
-import {advanceTime, launchApp} from '~test/renderApp';
-import {fillField, pressButton} from '~test/userActions';
+import {openBackupFromOnboarding, requestCode, waitForText} from '~test/actions/backup';
+import {fillField, pressButton} from '~test/actions/controls';
+import {ACCOUNT_EMAIL, setUpFakeServer} from '~test/fakeServer';
+import {advanceTime, renderAppFromStorage} from '~test/renderApp';
 
 const WRONG_CODE_MESSAGE = 'That code is wrong or has expired. Check it, or send a new one.';
 
@@ -15,7 +15,7 @@ test('a fresh install clears the token that an earlier install left in the keych
   const services = createFakeServices();
   services.credentials.token = 'token-of-an-earlier-install';
 
-  await launchApp(services);
+  await renderAppFromStorage(services);
 
   expect(services.credentials.token).toBeNull();
 });

@@ -3,7 +3,7 @@ import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 
-const SCRIPT_PATH = require.resolve('../../scripts/checkReleaseConfig');
+const SCRIPT_PATH = require.resolve('./checkReleaseConfig');
 const PAGE_LINES =
   'TERMS_URL=https://crew.test/terms\nPRIVACY_URL="https://crew.test/privacy"\nUPDATE_URL=https://crew.test/app\n';
 

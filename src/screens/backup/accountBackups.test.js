@@ -1,16 +1,16 @@
 import {act, screen} from '@testing-library/react-native';
+import {buildBid, buildData} from '~dev/builders';
 import {editBid} from '~redux/reducers/bidThunks';
 import {
   openBackupFromSettings,
   signInWithCode,
   waitForBackupList,
   waitForText,
-} from '~test/backupActions';
-import {ACCOUNT_EMAIL, getServerBackups, setUpFakeServer, uploadBackup} from '~test/backupPhones';
-import {buildBid, buildData} from '~test/builders';
-import {getUserData} from '~test/launchStore';
+} from '~test/actions/backup';
+import {fillField, openSetting, pressButton, selectMenuItem} from '~test/actions/controls';
+import {ACCOUNT_EMAIL, getServerBackups, setUpFakeServer, uploadBackup} from '~test/fakeServer';
 import {advanceTime, relaunchApp} from '~test/renderApp';
-import {fillField, openSetting, pressButton} from '~test/userActions';
+import {getUserData} from '~test/store/launchStore';
 
 const LOCAL_BIDS = [buildBid({number: 1}), buildBid({number: 2})];
 const REMOTE_BIDS = [buildBid({number: 7})];
@@ -31,11 +31,6 @@ const backUpNow = async () => {
 const startRestore = async () => {
   await pressButton('Today, 10:00 AM, 1 bid');
   await pressButton('Replace and restore');
-};
-
-const chooseMenuItem = async label => {
-  await pressButton('More actions');
-  await pressButton(label);
 };
 
 beforeEach(() => uploadBackup(server, buildData({bids: REMOTE_BIDS})));
@@ -125,7 +120,16 @@ describe('backing up', () => {
     expect(await waitForText('Backup complete')).toBeOnTheScreen();
   });
 
-  test('returns to the code screen after a 401, where a new code signs in again', async () => {
+  test('returns to the code screen after a 401', async () => {
+    await openSignedIn();
+    server.tokens.clear();
+
+    await pressButton('Back up now');
+
+    expect(await waitForText('Sign in again')).toBeOnTheScreen();
+  });
+
+  test('signs in again with a new code after a 401', async () => {
     await openSignedIn();
     server.tokens.clear();
     await pressButton('Back up now');
@@ -235,11 +239,11 @@ describe('with an expired subscription', () => {
 });
 
 describe('the account', () => {
-  test('signs out while offline', async () => {
+  test('signs out when revoking the token fails', async () => {
     await openSignedIn();
     server.dropRequest('revokeToken');
 
-    await chooseMenuItem('Sign out');
+    await selectMenuItem('Sign out');
 
     expect(screen.getByText('Keep your bids safe')).toBeOnTheScreen();
   });
@@ -247,14 +251,14 @@ describe('the account', () => {
   test('says how many backups its deletion removes', async () => {
     await openSignedIn();
 
-    await chooseMenuItem('Delete account');
+    await selectMenuItem('Delete account');
 
     expect(screen.getByText(/and its 1 backup will be deleted for good/)).toBeOnTheScreen();
   });
 
   test('is deleted after the confirmation', async () => {
     await openSignedIn();
-    await chooseMenuItem('Delete account');
+    await selectMenuItem('Delete account');
 
     await pressButton('Delete for good');
     await waitForText('Account deleted');
@@ -264,7 +268,7 @@ describe('the account', () => {
 
   test('reports a deletion that failed', async () => {
     const {services} = await openSignedIn();
-    await chooseMenuItem('Delete account');
+    await selectMenuItem('Delete account');
     services.network.isConnected = false;
 
     await pressButton('Delete for good');

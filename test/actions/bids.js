@@ -1,6 +1,7 @@
+import {buildBid} from '~dev/builders';
 import {selectBid} from '~redux/reducers/bidsSlice';
-import {renderApp} from './renderApp';
-import {pressButton} from './userActions';
+import {renderApp} from '~test/renderApp';
+import {pressButton} from './controls';
 
 /** Launches the app with `bid` and opens it. `options` are those of `renderApp`. */
 export const renderBidDetail = async (bid, options) => {
@@ -9,8 +10,8 @@ export const renderBidDetail = async (bid, options) => {
   return {...app, getBid: () => selectBid(app.store.getState(), bid.id)};
 };
 
-export const pressButtons = async (...names) => {
-  for (const name of names) {
-    await pressButton(name);
-  }
+export const renderQuote = async (bid = buildBid(), options = {}) => {
+  const app = await renderBidDetail(bid, options);
+  await pressButton('Preview Quote');
+  return app;
 };

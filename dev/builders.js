@@ -5,7 +5,7 @@ import {sectionSchema} from '~domain/schemas/section';
 import {createSectionDefaults} from '~domain/sections/defaults';
 import {DEFAULT_SETTINGS} from '~domain/settings/defaults';
 
-/** The time at which screen tests start: 10:00 on March 2, 2027, in New York. */
+/** The time at which tests start: 10:00 on March 2, 2027, in New York. */
 export const TEST_NOW = new Date('2027-03-02T15:00:00.000Z');
 
 export const buildSettings = (overrides = {}) => ({
@@ -67,6 +67,10 @@ export const buildSentBid = (overrides = {}) => {
   return {...bid, ...overrides, customer: bid.customer};
 };
 
+/** An active bid that was sent 8 days before TEST_NOW. */
+export const buildOverdueBid = overrides =>
+  buildSentBid({sentAt: '2027-02-22T15:00:00.000Z', ...overrides});
+
 /** The `stateBeforeSend` of a bid whose first send the user has not confirmed. */
 export const UNSENT_STATE = {
   status: 'draft',
@@ -75,14 +79,17 @@ export const UNSENT_STATE = {
   lastFollowUpAt: null,
 };
 
-/** A trial that starts now. */
-export const buildEntitlement = overrides => ({
+/** A trial that starts at `now`. */
+export const buildEntitlement = (overrides, now = new Date()) => ({
   active: true,
   productId: 'yearly',
-  expiresAt: addDays(new Date(), 7).toISOString(),
+  expiresAt: addDays(now, 7).toISOString(),
   inTrial: true,
   ...overrides,
 });
+
+/** A trial that ended a day before TEST_NOW. */
+export const EXPIRED_TRIAL = buildEntitlement({expiresAt: '2027-03-01T15:00:00.000Z'});
 
 /** What a phone stores. `settings` holds only the values that differ from the defaults. */
 export const buildData = ({profile = buildProfile(), settings, bids = []} = {}) => {

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {buildBid} from '~test/builders';
+import {buildBid} from '~dev/builders';
+import {getHeading, pressButton} from '~test/actions/controls';
 import {relaunchApp, renderApp} from '~test/renderApp';
-import {pressButton} from '~test/userActions';
 
 const PROMPT_TEXT = /two weeks or more without a backup/;
 const BID_OF_14_DAYS_AGO = buildBid({createdAt: '2027-02-16T15:00:00.000Z'});
@@ -23,7 +23,7 @@ test('opens Backup & Restore', async () => {
 
   await pressButton('Back up');
 
-  expect(screen.getByRole('heading', {name: 'Backup & Restore'})).toBeOnTheScreen();
+  expect(getHeading('Backup & Restore')).toBeOnTheScreen();
 });
 
 test('stays dismissed after a relaunch', async () => {

@@ -2,8 +2,7 @@ import {createFakeServices} from '~dev/fakes/createFakeServices';
 import {startFakeServer} from '~dev/fakeServer/startFakeServer';
 import {requestSignInCode, signIn} from '~redux/reducers/accountThunks';
 import {createBackup} from '~redux/reducers/backupThunks';
-import {loadStoredData, replaceStoredData} from '~redux/reducers/storageThunks';
-import {createStore} from '~redux/store';
+import {createLoadedStore} from '~test/store/launchStore';
 
 export const ACCOUNT_EMAIL = 'office@keystone.example';
 
@@ -25,21 +24,17 @@ export const signInStore = async (server, store, email = ACCOUNT_EMAIL) => {
   await store.dispatch(signIn(email, server.codes.get(email)));
 };
 
-/** A signed-in phone without screens. Without `data` it has not finished Onboarding. */
-export const launchPhone = async (server, data) => {
+/** Returns {store, ...services}. Without `data`, the user has not finished Onboarding. */
+export const createSignedInStore = async (server, data) => {
   const services = createFakeServices({config: {apiUrl: server.url}});
-  const store = createStore(services);
-  await store.dispatch(loadStoredData());
-  if (data) {
-    await store.dispatch(replaceStoredData(data));
-  }
+  const store = await createLoadedStore({services, data});
   await signInStore(server, store);
   return {store, ...services};
 };
 
-/** Backs up `data` from a phone of its own, and returns the backup's {id, createdAt}. */
+/** Backs up `data` from a store of its own, and returns the backup's {id, createdAt}. */
 export const uploadBackup = async (server, data) => {
-  const {store} = await launchPhone(server, data);
+  const {store} = await createSignedInStore(server, data);
   await store.dispatch(createBackup());
   const {id, createdAt} = store.getState().backup.lastBackup;
   return {id, createdAt};
