@@ -33,7 +33,13 @@ const Notice = ({tone, icon, title, message, onDismiss, children}) => {
       {children && <ButtonRow>{children}</ButtonRow>}
       {onDismiss && (
         <View style={styles.dismissButton}>
-          <IconButton label="Dismiss" icon={X} color={tone} onPress={onDismiss} />
+          <IconButton
+            label="Dismiss"
+            accessibilityHint={title ?? message}
+            icon={X}
+            color={tone}
+            onPress={onDismiss}
+          />
         </View>
       )}
     </View>
