@@ -24,5 +24,5 @@ module.exports = {
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!${untranspiledPackages.join('|')})`],
   // The first screen test of a run also compiles React Native's lazily required modules.
-  testTimeout: 60000,
+  testTimeout: 180_000,
 };
