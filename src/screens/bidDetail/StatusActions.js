@@ -2,7 +2,7 @@ import CirclePlay from 'lucide-react-native/icons/circle-play';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trophy from 'lucide-react-native/icons/trophy';
-import {Button, Columns, Notice} from '~components/Common';
+import {Button, ButtonRow, Notice} from '~components/Common';
 import {hasScope} from '~domain/bids';
 import {formatShortDate} from '~domain/dates';
 import useBidActions from '~hooks/bids/useBidActions';
@@ -41,7 +41,7 @@ const StatusActions = ({bid}) => {
   }
   if (bid.status === 'active') {
     return (
-      <Columns minColumnWidth={156}>
+      <ButtonRow>
         <Button
           label="Mark Awarded"
           icon={Trophy}
@@ -49,7 +49,7 @@ const StatusActions = ({bid}) => {
           {...getButtonProps('awarded')}
         />
         <Button label="Mark Lost" icon={CircleX} variant="outline" {...getButtonProps('lost')} />
-      </Columns>
+      </ButtonRow>
     );
   }
   const {label, tone, icon} = OUTCOMES[bid.status];
