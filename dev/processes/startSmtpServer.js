@@ -2,7 +2,7 @@ const {once} = require('node:events');
 const {simpleParser} = require('mailparser');
 const {SMTPServer} = require('smtp-server');
 
-/** Receives the server's mail on a free port, passes each {email, code} to `onMail`, and resolves to its URL. */
+/** Listens on a free port and resolves to its URL. Passes each mail's {email, code} to `onMail`. */
 const startSmtpServer = async onMail => {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
